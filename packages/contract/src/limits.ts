@@ -1,0 +1,16 @@
+const MB = 1024 * 1024;
+
+export const limits = {
+  pageSize: 30,
+  textCharacters: 2000,
+  richTextBytes: MB,
+  requestBytes: 4 * MB,
+  fileBytes: 25 * MB,
+  photoLongEdge: 2560,
+  fieldsPerSection: 100,
+  /** Columns in a record's index row: every field that a section sorts or filters by takes one. */
+  indexSlots: 16,
+  slugCharacters: 80,
+  searchCharacters: 200,
+  passwordCharacters: { min: 10, max: 200 },
+} as const;
