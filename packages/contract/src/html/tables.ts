@@ -1,0 +1,83 @@
+import type { Block, TableCell, TableRow } from '../html.ts';
+import { countFrom, type SourceElement, type SourceNode } from './source.ts';
+
+const MAX_SPAN = 100;
+const BOUNDARY: SourceElement = { name: 'div', attributes: {}, children: [] };
+const ROW_GROUPS = new Set(['thead', 'tbody', 'tfoot', 'tr']);
+
+/** A table's cells by row, and what stands outside any cell, such as its caption. */
+function sortParts(table: SourceElement): { rows: SourceElement[][]; outside: SourceNode[] } {
+  const rows: SourceElement[][] = [];
+  const outside: SourceNode[] = [];
+  const visit = (parent: SourceElement) => {
+    let row: SourceElement[] | undefined;
+    if (parent.name === 'tr') rows.push((row = []));
+    for (const child of parent.children) {
+      if (typeof child !== 'string' && (child.name === 'td' || child.name === 'th')) {
+        if (!row) rows.push((row = []));
+        row.push(child);
+        outside.push(BOUNDARY);
+      } else if (typeof child !== 'string' && ROW_GROUPS.has(child.name)) {
+        outside.push(BOUNDARY);
+        visit(child);
+        outside.push(BOUNDARY);
+      } else outside.push(child);
+    }
+  };
+  visit(table);
+  return { rows, outside };
+}
+
+function cell(type: TableCell['type'], colspan: number, rowspan: number, blocks: Block[]): TableCell {
+  return { type, attrs: { colspan, rowspan }, content: blocks.length > 0 ? blocks : [{ type: 'paragraph' }] };
+}
+
+/**
+ * Makes the rows a full rectangle with no overlaps, as the editor needs. Gives nothing for a grid that is nearly all
+ * gaps and spans, because its size would bear no relation to the text that asked for it.
+ */
+function squareUp(rows: TableCell[][]): TableRow[] | undefined {
+  const maxSlots = 200 + 10 * rows.reduce((count, row) => count + row.length, 0);
+  /** For each column, the first row that no cell above reaches into. */
+  const freeFrom: number[] = [];
+  const placed: { cells: TableCell[]; filled: number }[] = [];
+
+  for (const [index, cells] of rows.entries()) {
+    const isTaken = (column: number) => (freeFrom[column] ?? 0) > index;
+    let column = 0;
+    for (const { attrs } of cells) {
+      while (isTaken(column)) column++;
+      attrs.rowspan = Math.min(attrs.rowspan, rows.length - index);
+      const first = column;
+      while (column - first < attrs.colspan && !isTaken(column)) freeFrom[column++] = index + attrs.rowspan;
+      attrs.colspan = column - first;
+      if (freeFrom.length * rows.length > maxSlots) return undefined;
+    }
+    const filled = freeFrom.filter((row) => row > index).length;
+    if (filled > 0) placed.push({ cells, filled });
+  }
+
+  return placed.map(({ cells, filled }) => {
+    const gaps = Array.from({ length: freeFrom.length - filled }, () => cell('tableCell', 1, 1, []));
+    return { type: 'tableRow', content: cells.concat(gaps) };
+  });
+}
+
+export function readTable(table: SourceElement, read: (nodes: SourceNode[]) => Block[]): Block[] {
+  const parts = sortParts(table);
+  const before = read(parts.outside);
+  const cells = parts.rows.map((row) =>
+    row.map(({ name, attributes, children }) =>
+      cell(
+        name === 'th' ? 'tableHeader' : 'tableCell',
+        countFrom(attributes.colspan, 1, MAX_SPAN),
+        countFrom(attributes.rowspan, 1, MAX_SPAN),
+        read(children),
+      ),
+    ),
+  );
+  const rows = squareUp(cells);
+  if (rows) return rows.length > 0 ? [...before, { type: 'table', content: rows }] : before;
+  const blocks = cells.flat().flatMap(({ content }) => content);
+  return before.concat(blocks.filter((block) => block.type !== 'paragraph' || block.content));
+}
