@@ -1,0 +1,43 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import type { Tone } from '@/theme/palette';
+import { radius } from '@/theme/tokens';
+import { makeStyles, usePalette } from '@/theme/usePalette';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+/** For names that come from the server. */
+export function isIconName(name: string | undefined): name is IconName {
+  return name !== undefined && typeof Reflect.get(Ionicons.glyphMap, name) === 'number';
+}
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+}
+
+/** Always decoration: the control or text beside it carries the name. */
+export function Icon({ name, size = 20, tone = 'supporting' }: IconProps) {
+  const colors = usePalette();
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Ionicons name={name} size={size} color={colors[tone]} style={{ lineHeight: size }} />
+    </View>
+  );
+}
+
+/** An icon in an inset square, or in a circle when it leads a page. */
+export function IconWell({ name, size = 36, tone = 'accent', round }: IconProps & { round?: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.well, { width: size, height: size }, round && styles.round]}>
+      <Icon name={name} size={Math.max(20, Math.round(size * 0.46))} tone={tone} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  well: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm, backgroundColor: colors.inset },
+  round: { borderRadius: radius.full },
+}));

@@ -1,0 +1,74 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { haptics } from '@/lib/haptics';
+import { layout } from '@/theme/tokens';
+import { makeStyles } from '@/theme/usePalette';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress' | 'onLongPress'> {
+  /** The accessible name. */
+  label: string;
+  onPress?: () => void;
+  onLongPress?: () => void;
+  /** Rows take a wash behind their content; icons, pictures and filled buttons dim. */
+  feedback?: 'wash' | 'dim';
+  /** The state of a button that stays down, such as a chip or a toolbar's Bold. */
+  selected?: boolean;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+  ref?: Ref<View>;
+}
+
+const ROLES_PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
+
+export function Touchable({
+  label,
+  role = 'button',
+  feedback = 'wash',
+  selected,
+  style,
+  onPress,
+  onLongPress,
+  ...props
+}: TouchableProps) {
+  const styles = useStyles();
+  const [hovered, setHovered] = useState(false);
+
+  // react-native-web gives the space bar to buttons only.
+  const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
+    if (event.key !== ' ' || props.disabled || !ROLES_PRESSED_BY_SPACE.includes(role)) return;
+    event.preventDefault();
+    onPress?.();
+  };
+  const hold = () => {
+    haptics.hold();
+    onLongPress?.();
+  };
+
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      {...(Platform.OS === 'web' ? { 'aria-pressed': selected, onKeyDown } : { 'aria-selected': selected })}
+      onHoverIn={() => setHovered(true)}
+      onHoverOut={() => setHovered(false)}
+      {...props}
+      onPress={() => onPress?.()}
+      onLongPress={onLongPress && hold}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        hovered && !props.disabled && (feedback === 'wash' ? styles.wash : styles.hovered),
+        pressed && styles[feedback],
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  target: { minWidth: layout.target, minHeight: layout.target },
+  wash: { backgroundColor: colors.wash },
+  dim: { opacity: 0.74 },
+  hovered: { opacity: 0.9 },
+  disabled: { opacity: 0.45 },
+}));
