@@ -1,0 +1,4 @@
+/** What runs, or floats, over every signed-in screen. */
+export function SignedInParts() {
+  return <></>;
+}

@@ -1,0 +1,48 @@
+import { openDB, type IDBPDatabase } from 'idb';
+import { databaseOf, databases, type DatabaseName, type Rows, type TableName } from './tables';
+
+const connections: Partial<Record<DatabaseName, Promise<IDBPDatabase>>> = {};
+
+function connect(name: DatabaseName): Promise<IDBPDatabase> {
+  const forget = () => (connections[name] = undefined);
+  return (connections[name] ??= openDB(`cms-${name}`, databases[name].length, {
+    upgrade(db, storedVersion) {
+      for (const table of databases[name].slice(storedVersion).flat()) db.createObjectStore(table);
+    },
+    // A tab with a newer build cannot upgrade the database while this one holds it open.
+    blocking() {
+      void connections[name]?.then((db) => db.close());
+      forget();
+    },
+    terminated: forget,
+  }).catch((error: unknown) => {
+    forget();
+    throw error;
+  }));
+}
+
+export function openRows<Row>(table: TableName, userId: string): Rows<Row> {
+  const db = () => connect(databaseOf(table));
+  // An array sorts after every string, so this range holds all of the user's keys.
+  const mine = () => IDBKeyRange.bound([userId], [userId, []]);
+
+  return {
+    get: async (key) => (await db()).get(table, [userId, key]),
+    list: async () => (await db()).getAll(table, mine()),
+    async update(key, change) {
+      const { store, done } = (await db()).transaction(table, 'readwrite');
+      const write = async () => {
+        const row = change(await store.get([userId, key]));
+        await (row === undefined ? store.delete([userId, key]) : store.put(row, [userId, key]));
+        return row;
+      };
+      const [row] = await Promise.all([write(), done]);
+      return row;
+    },
+    async put(key, row) {
+      await (await db()).put(table, row, [userId, key]);
+    },
+    remove: async (key) => (await db()).delete(table, [userId, key]),
+    clear: async () => (await db()).delete(table, mine()),
+  };
+}

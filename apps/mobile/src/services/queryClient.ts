@@ -1,0 +1,40 @@
+import { QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import { reloadManifest } from './manifest';
+import { problemOf } from './problem';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: {
+      /** The section whose data this is, when its id is not in the key. */
+      sectionId?: string;
+      /** False keeps the answer off the disk: for secrets, bytes and whatever is not JSON. */
+      persist?: boolean;
+    };
+  }
+}
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    onError(error, query) {
+      const status = problemOf(error)?.status;
+      if (status === 403) void reloadManifest();
+      // What the server now withholds must not live on in the cache.
+      if (status === 403 || status === 404) query.setState({ data: undefined, dataUpdatedAt: 0 });
+    },
+  }),
+  defaultOptions: {
+    // Offline, a call fails at once and keeps its cached data; it never hangs in a paused state.
+    // The cache is bounded by size, not by time: see queryStorage.
+    queries: { networkMode: 'always', retry: false, refetchOnReconnect: true, gcTime: Infinity },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** Other answers can quote a lost section too (a relation's name, the activity log), so none that is idle is kept. */
+export function forgetSections(sectionIds: string[]): void {
+  const belongs = ({ queryHash, meta }: Query) =>
+    sectionIds.some((id) => meta?.sectionId === id || queryHash.includes(id));
+  queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+  void queryClient.resetQueries({ predicate: belongs });
+  void queryClient.invalidateQueries({ predicate: (query) => !belongs(query) });
+}

@@ -1,0 +1,2 @@
+// Routes load lazily, so each module that registers a session part is also imported here.
+import './start';
