@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { BareInput } from '@/components/BareInput';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
-import { inputSurface } from '@/theme/surfaces';
+import { focusRing, inputSurface } from '@/theme/surfaces';
 import { layout, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -62,6 +62,6 @@ export function SearchField({ label, value, onSearch, autoFocus }: SearchFieldPr
 
 const useStyles = makeStyles((colors) => ({
   box: { ...inputSurface(colors), minHeight: layout.target, paddingLeft: space.md },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentSoft}` },
+  focused: focusRing(colors),
   input: { minHeight: layout.target, paddingVertical: space.sm },
 }));

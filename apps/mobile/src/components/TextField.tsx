@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BareInput, type BareInputProps } from '@/components/BareInput';
 import { FieldFrame, type FieldFrameProps } from '@/components/FieldFrame';
 import { IconButton } from '@/components/IconButton';
-import { inputSurface } from '@/theme/surfaces';
+import { focusRing, inputSurface } from '@/theme/surfaces';
 import { space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -51,7 +51,7 @@ export function TextField({ hideLabel, required, hint, error, trailing, style, .
 
 const useStyles = makeStyles((colors) => ({
   box: { ...inputSurface(colors), gap: 0 },
-  focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentSoft}` },
+  focused: focusRing(colors),
   invalid: { borderColor: colors.danger },
   input: { alignSelf: 'stretch', paddingHorizontal: space.lg },
   multiline: { minHeight: 112, textAlignVertical: 'top' },

@@ -32,3 +32,7 @@ export function inputSurface(colors: Palette): ViewStyle {
 export function centredColumn(maxWidth: number): ViewStyle {
   return { width: '100%', maxWidth, alignSelf: 'center' };
 }
+
+export function focusRing(colors: Palette): ViewStyle {
+  return { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentSoft}` };
+}
