@@ -37,6 +37,7 @@ export interface ContentArea {
   /** The padding that keeps content in the centred column. */
   side: number;
   width: number;
+  coveredTop: number;
   footerHeight: number;
 }
 
@@ -112,6 +113,7 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
           top: travel + pinnedHeight,
           side: (width - columnWidth) / 2 + layout.gutter,
           width: columnWidth - 2 * layout.gutter,
+          coveredTop: barHeight + pinnedHeight,
           footerHeight,
         })}
       </View>
