@@ -1,10 +1,7 @@
-import { Stack } from 'expo-router';
-import { Providers } from '@/components/shell/Providers';
+import '@/session/features';
 
-export default function RootLayout() {
-  return (
-    <Providers>
-      <Stack screenOptions={{ headerShown: false }} />
-    </Providers>
-  );
-}
+export { AppRoot as default } from '@/components/shell/AppRoot';
+export { AppFailure as ErrorBoundary } from '@/components/shell/Failure';
+
+// A screen opened by a link or a notification has the tabs behind it.
+export const unstable_settings = { anchor: '(tabs)' };

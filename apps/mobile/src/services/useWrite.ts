@@ -15,7 +15,7 @@ type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' 
 /** False, with the toast that says why, when a write cannot be sent. */
 export function requireOnline(): boolean {
   if (isOnline()) return true;
-  toast.error(messages.connectToSave);
+  toast(messages.connectToSave, { tone: 'error' });
   probeServer();
   return false;
 }
@@ -32,7 +32,7 @@ export function reportWriteFailure<Values extends FieldValues>(error: unknown, f
     form?.setError(key as Path<Values>, { message }, { shouldFocus: index === 0 }),
   );
   if (inForm.length > 0 && inForm.length === fields.length) return;
-  toast.error(isUnreachable(error) ? messages.connectToSave : messageOf(error));
+  toast(isUnreachable(error) ? messages.connectToSave : messageOf(error), { tone: 'error' });
 }
 
 interface WriteOptions<Input, Result, Values extends FieldValues> {

@@ -1,7 +1,27 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
+import type { ReactNode } from 'react';
+import { dismissDialogs } from '@/components/dialogs';
+import { KitHost } from '@/components/KitHost';
+import { ScreenNotices } from '@/components/ScreenNotices';
+import { useStatusBanners } from '@/components/shell/useStatusBanners';
+import { dismissToast } from '@/components/toast';
 import { queryClient } from '@/services/queryClient';
+import { registerSessionPart } from '@/session/parts';
 
-export function Providers({ children }: PropsWithChildren) {
-  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+registerSessionPart('overlays', {
+  onEnd() {
+    dismissDialogs();
+    dismissToast();
+  },
+});
+
+export function Providers({ children }: { children: ReactNode }) {
+  const banners = useStatusBanners();
+  return (
+    <QueryClientProvider client={queryClient}>
+      <KitHost>
+        <ScreenNotices value={banners}>{children}</ScreenNotices>
+      </KitHost>
+    </QueryClientProvider>
+  );
 }

@@ -1,0 +1,51 @@
+import type { Project } from '@cms/contract/manifest';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { Linking, Platform } from 'react-native';
+import { EmptyState } from '@/components/EmptyState';
+import { homeGroups } from '@/components/home/homeGroups';
+import { QuickActions } from '@/components/home/QuickActions';
+import { TileGroups } from '@/components/home/TileGroups';
+import { IconButton } from '@/components/IconButton';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { reloadManifest } from '@/services/manifest';
+import { queryClient } from '@/services/queryClient';
+import { useIsAdmin, useSections } from '@/stores/manifest';
+
+const refresh = () => Promise.all([reloadManifest(), queryClient.invalidateQueries()]);
+
+export function HomeScreen({ project: { name, domain, siteUrl } }: { project: Project }) {
+  const groups = homeGroups(useSections(), { admin: useIsAdmin(), onWeb: Platform.OS === 'web', unread: 0 });
+  // The tiles count records, and the screen just left may have added one.
+  useFocusEffect(useCallback(() => void reloadManifest(), []));
+
+  return (
+    <ScrollScreen
+      title={name}
+      subtitle={domain}
+      back={false}
+      onRefresh={refresh}
+      actions={
+        siteUrl && (
+          <IconButton
+            label="Open the website"
+            icon="globe-outline"
+            variant="card"
+            onPress={() => Linking.openURL(siteUrl)}
+          />
+        )
+      }
+    >
+      <QuickActions />
+      {groups.length > 0 ? (
+        <TileGroups groups={groups} />
+      ) : (
+        <EmptyState
+          icon="key-outline"
+          title="No sections yet"
+          message="Ask your administrator for access. What they share with you appears here."
+        />
+      )}
+    </ScrollScreen>
+  );
+}

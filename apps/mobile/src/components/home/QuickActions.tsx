@@ -1,0 +1,72 @@
+import { randomUUID } from 'expo-crypto';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { newsSection } from '@/components/home/homeGroups';
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useCanEdit, useSectionOfType, useSections } from '@/stores/manifest';
+import { radius, space } from '@/theme/tokens';
+import { makeStyles } from '@/theme/usePalette';
+
+/** The two things that owners open the app for. */
+export function QuickActions() {
+  const styles = useStyles();
+  const news = newsSection(useSections());
+  const canUpload = useCanEdit(useSectionOfType('files'));
+  if (!news && !canUpload) return null;
+  return (
+    <View style={styles.row}>
+      {news && (
+        <Action
+          label="Write news"
+          caption="Tell your visitors"
+          icon="create-outline"
+          leading
+          onPress={() => router.push(`/content/${news.id}/${randomUUID()}?new=1`)}
+        />
+      )}
+      {canUpload && (
+        <Action
+          label="Upload photos"
+          caption="Camera or library"
+          icon="camera-outline"
+          onPress={() => router.navigate('/files')}
+        />
+      )}
+    </View>
+  );
+}
+
+interface ActionProps {
+  label: string;
+  caption: string;
+  icon: IconName;
+  leading?: boolean;
+  onPress: () => void;
+}
+
+function Action({ label, caption, icon, leading, onPress }: ActionProps) {
+  const styles = useStyles();
+  const tone = leading ? 'onAccent' : 'onAccentSoft';
+  return (
+    <Touchable label={label} feedback="dim" onPress={onPress} style={[styles.action, leading && styles.leading]}>
+      <Icon name={icon} size={26} tone={tone} />
+      <View style={styles.words}>
+        <Text variant="row" weight="700" tone={tone}>
+          {label}
+        </Text>
+        <Text variant="label" tone={tone}>
+          {caption}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: { flexDirection: 'row', gap: space.sm },
+  action: { flex: 1, gap: space.lg, padding: space.lg, borderRadius: radius.lg, backgroundColor: colors.accentSoft },
+  leading: { backgroundColor: colors.accent },
+  words: { gap: 2 },
+}));

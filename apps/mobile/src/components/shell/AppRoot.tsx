@@ -1,0 +1,60 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
+import { Entrance } from '@/components/shell/Entrance';
+import { ScreenBoundary } from '@/components/shell/Failure';
+import { Providers } from '@/components/shell/Providers';
+import { SignedInParts } from '@/components/shell/SignedInParts';
+import { useAfterSignIn } from '@/components/shell/useAfterSignIn';
+import { prefetchScreens } from '@/lib/screenCode';
+import { resumeAtLaunch } from '@/session/signIn';
+import { watchDevice } from '@/session/watchDevice';
+import { useUser } from '@/stores/manifest';
+import { useSession } from '@/stores/session';
+import { useFontsReady } from '@/theme/fonts';
+import { usePalette, useScheme } from '@/theme/usePalette';
+
+void SplashScreen.preventAutoHideAsync();
+
+/** The user for whom screens may be drawn: one who is signed in and whose manifest is at hand. */
+function useAdmittedUserId(): string | undefined {
+  const userId = useSession((session) => session.userId);
+  const user = useUser();
+  return useFontsReady() && user?.id === userId ? userId : undefined;
+}
+
+// The navigator stays mounted and each screen is withheld, so a link keeps its place through Sign-in
+// and no route can be left unguarded by mistake.
+function Guarded({ children }: { children: ReactNode }) {
+  const userId = useAdmittedUserId();
+  return userId ? <ScreenBoundary key={userId}>{children}</ScreenBoundary> : null;
+}
+
+const guard = ({ children }: { children: ReactNode }) => <Guarded>{children}</Guarded>;
+
+export function AppRoot() {
+  const userId = useAdmittedUserId();
+  const sessionKnown = useSession((session) => session.status !== 'loading');
+  const ready = useFontsReady() && sessionKnown;
+  const { page } = usePalette();
+  const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+
+  useEffect(() => {
+    void resumeAtLaunch();
+    return watchDevice();
+  }, []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+  useEffect(() => (userId ? prefetchScreens() : undefined), [userId]);
+  useAfterSignIn(userId !== undefined);
+
+  return (
+    <Providers>
+      <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: page } }}>
+        <Stack screenOptions={{ headerShown: false }} screenLayout={guard} />
+      </ThemeProvider>
+      {userId ? <SignedInParts key={userId} /> : ready && <Entrance />}
+    </Providers>
+  );
+}

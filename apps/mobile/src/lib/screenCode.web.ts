@@ -1,0 +1,48 @@
+import { ctx as routes } from 'expo-router/_ctx';
+import { isOnline, onReconnect } from '@/stores/connection';
+import { queryClient } from '@/services/queryClient';
+
+const FIRST_WAIT_MS = 2500;
+const BUSY_WAIT_MS = 300;
+
+// What a connection lost in the middle of work is most likely to need.
+const isEveryday = (route: string) => /^\.\/(content|data|\(tabs\))\//.test(route);
+
+/** Fetches the screens' code one by one while nothing else is loading, so that they also open offline. */
+export function prefetchScreens(): () => void {
+  const waiting = __DEV__ ? [] : routes.keys().sort((a, b) => Number(isEveryday(b)) - Number(isEveryday(a)));
+  let timer = setTimeout(next, FIRST_WAIT_MS);
+  const stopListening = onReconnect(() => after(FIRST_WAIT_MS));
+
+  function after(wait: number) {
+    clearTimeout(timer);
+    timer = setTimeout(next, wait);
+  }
+
+  async function next() {
+    if (!isOnline()) return;
+    if (queryClient.isFetching() > 0) return after(BUSY_WAIT_MS);
+    const route = waiting.shift();
+    if (route === undefined) return;
+    try {
+      await routes(route);
+    } catch {
+      if (!isOnline()) waiting.push(route);
+    }
+    after(0);
+  }
+
+  return () => {
+    waiting.length = 0;
+    clearTimeout(timer);
+    stopListening();
+  };
+}
+
+/** A screen's code did not arrive: the connection is down, or the server now has a newer build. */
+export const isMissingCode = (error: unknown): boolean => error instanceof Error && error.name === 'AsyncRequireError';
+
+/** React remembers a failed import for the life of the page. */
+export function fetchCodeAgain(): void {
+  window.location.reload();
+}
