@@ -1,0 +1,24 @@
+import type { Queries } from '../db.ts';
+import { define } from '../ddl.ts';
+
+export interface UsersTables {
+  /** Invitations and password resets. A user has at most one. */
+  passwordLinks: {
+    userId: string;
+    hash: string;
+    /** A digest of the password that the link replaces, so that any change of password voids it. */
+    replaces: string;
+    /** Null when the provider issued it. */
+    issuedBy: string | null;
+    expiresAt: string;
+  };
+}
+
+export const createUsers = (trx: Queries) =>
+  define(
+    trx,
+    `create table "passwordLinks" (
+      "userId" text primary key references users, hash text not null unique, replaces text not null,
+      "issuedBy" text, "expiresAt" text not null
+    )`,
+  );

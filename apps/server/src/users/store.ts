@@ -1,0 +1,49 @@
+import type { UserDetail } from '@cms/contract/users';
+import { countAll, type Queries } from '../db/db.ts';
+import { notFound, Refusal } from '../http/refusal.ts';
+
+export const userColumns = ['id', 'email', 'name', 'role', 'status', 'aiConsent', 'aiConsentAt'] as const;
+
+export const usersOf = (queries: Queries, projectId: string) =>
+  queries.selectFrom('users').where('projectId', '=', projectId);
+
+export const parseLevels = (json: string) => JSON.parse(json) as UserDetail['permissions'];
+
+export async function requireUser(queries: Queries, projectId: string, id: string): Promise<UserDetail> {
+  const row = await usersOf(queries, projectId)
+    .select([...userColumns, 'permissions'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) throw notFound('user');
+  return { ...row, permissions: parseLevels(row.permissions) };
+}
+
+export async function storeLevels(trx: Queries, userId: string, levels: UserDetail['permissions']): Promise<void> {
+  await trx
+    .updateTable('users')
+    .set({ permissions: JSON.stringify(levels) })
+    .where('id', '=', userId)
+    .execute();
+}
+
+export async function seatsUsed(queries: Queries, projectId: string): Promise<number> {
+  const { total } = await usersOf(queries, projectId)
+    .select(countAll)
+    .where('status', '!=', 'disabled')
+    .executeTakeFirstOrThrow();
+  return total;
+}
+
+export async function requireFreeSeat(trx: Queries, projectId: string): Promise<void> {
+  const { seats } = await trx
+    .selectFrom('projects')
+    .select('seats')
+    .where('id', '=', projectId)
+    .executeTakeFirstOrThrow();
+  if ((await seatsUsed(trx, projectId)) < seats) return;
+  throw new Refusal(
+    409,
+    'no_seats',
+    `Every seat of the licence is taken (${seats}). Deactivate a user, or ask your provider for more`,
+  );
+}

@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { userSchema } from './manifest.ts';
+import { levelSchema } from './sections.ts';
+import { emailSchema, requiredTextSchema } from './text.ts';
+
+/** Staff accounts are made only by the provider's own command. */
+export const projectRoleSchema = z.enum(['admin', 'member'], 'Choose admin or member');
+
+export const personNameSchema = requiredTextSchema(100).overwrite((name) => name.replace(/\s+/g, ' '));
+
+export const invitationSchema = z.object({
+  name: personNameSchema,
+  email: emailSchema,
+  role: projectRoleSchema,
+  /** What a member starts with in every section that is on. */
+  level: levelSchema.default('none'),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const passwordLinkSchema = z.object({
+  /** Null once it has been e-mailed: only its owner then holds it. */
+  link: z.string().nullable(),
+  delivery: z.enum(['emailed', 'no_mail_server', 'mail_failed']),
+  expiresAt: z.string(),
+});
+export type PasswordLink = z.infer<typeof passwordLinkSchema>;
+
+export const userWithLinkSchema = userSchema.extend(passwordLinkSchema.shape);
+export type UserWithLink = z.infer<typeof userWithLinkSchema>;
+
+export const userDetailSchema = userSchema.extend({
+  /** By section id. A section that is missing here is None. */
+  permissions: z.record(z.string(), levelSchema),
+});
+export type UserDetail = z.infer<typeof userDetailSchema>;
+
+export const userChangeSchema = z.object({
+  role: projectRoleSchema.optional(),
+  status: z.enum(['active', 'disabled'], 'Choose active or disabled').optional(),
+});
+export type UserChange = z.infer<typeof userChangeSchema>;
+
+const idSchema = z.string().toLowerCase();
+
+export const permissionSchema = z.object({ userId: idSchema, sectionId: idSchema, level: levelSchema });
+export type Permission = z.infer<typeof permissionSchema>;
+
+export const sectionSwitchSchema = z.object({
+  enabled: z.boolean(),
+  /** Given to each member for whom no level has been chosen in this section. */
+  grant: z.enum(['read', 'edit']).optional(),
+});
+export type SectionSwitch = z.infer<typeof sectionSwitchSchema>;
+
+/** The levels that mean something for a member. Mailboxes are the administrators' alone, and some types have nothing to edit. */
+export function memberLevels({ type }: { type: string }): z.infer<typeof levelSchema>[] {
+  if (type === 'mailboxes') return [];
+  return ['stats', 'support', 'info'].includes(type) ? ['none', 'read'] : ['none', 'read', 'edit'];
+}
