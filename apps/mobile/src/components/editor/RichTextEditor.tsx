@@ -1,0 +1,115 @@
+import type { LinkTarget } from '@cms/contract/html';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { LinkSheet } from '@/components/editor/LinkSheet';
+import { PhotoSheet } from '@/components/editor/PhotoSheet';
+import { TextPage } from '@/components/editor/TextPage';
+import { useCaretInView } from '@/components/editor/useCaretInView';
+import { usePageMessages } from '@/components/editor/usePageMessages';
+import { FieldFrame, type FieldFrameProps } from '@/components/FieldFrame';
+import { toast } from '@/components/toast';
+import { pickPdf, pickPhotos } from '@/editor/files';
+import { enterEditor, leaveEditor, openEditor, useActiveEditor } from '@/editor/openEditors';
+import { PageSession } from '@/editor/pageSession';
+import { idleSelection, type Command, type SelectionState } from '@/editor/protocol';
+import { formatCount } from '@/lib/format';
+import { cardSurface } from '@/theme/surfaces';
+import { makeStyles } from '@/theme/usePalette';
+
+interface RichTextEditorProps extends FieldFrameProps {
+  /** Any value other than what the editor last reported replaces its text. */
+  value: string;
+  /** Called only for a real edit, with the text in its stored form. */
+  onChange: (html: string) => void;
+  /** The section that photos and PDFs are added for. */
+  sectionId: string;
+  placeholder?: string;
+  minHeight?: number;
+}
+
+type OpenSheet = { kind: 'link' | 'photoWords'; selection: SelectionState };
+
+/** Belongs in a ScrollScreen whose footer holds a RichTextToolbar. */
+export function RichTextEditor({
+  value,
+  onChange,
+  sectionId,
+  placeholder = 'Write here…',
+  minHeight = 160,
+  ...frame
+}: RichTextEditorProps) {
+  const styles = useStyles();
+  const [session] = useState(() => new PageSession());
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const focused = useActiveEditor(({ editor }) => editor?.session === session);
+  const page = useRef<View>(null);
+  useEffect(() => openEditor(session), [session]);
+  useCaretInView(session, page);
+
+  const openSheet = (kind: OpenSheet['kind']) => {
+    session.send({ type: 'blur' });
+    setSheet({ kind, selection: session.state.getState().selection });
+  };
+  const closeSheet = (command: Command = { name: 'focus' }) => {
+    setSheet(null);
+    session.run(command);
+  };
+  const setLink = (target: LinkTarget, text: string) => closeSheet({ name: 'setLink', target, text });
+  const linkToPdf = async (text: string) => {
+    const pdf = await pickPdf(sectionId);
+    if (pdf) setLink({ href: null, fileId: pdf.fileId }, text || pdf.title);
+  };
+  const addPhotos = async () => {
+    session.send({ type: 'blur' });
+    const photos = await pickPhotos(sectionId);
+    session.run(photos.length > 0 ? { name: 'insertPhotos', photos } : { name: 'focus' });
+  };
+
+  usePageMessages(session, (message) => {
+    switch (message.type) {
+      case 'change':
+        return onChange(message.html);
+      case 'focus':
+        if (!message.focused) return leaveEditor(session);
+        return enterEditor({
+          session,
+          addPhotos,
+          editLink: () => openSheet('link'),
+          describePhoto: () => openSheet('photoWords'),
+        });
+      case 'ask':
+        return message.for !== 'toolbar' && openSheet(message.for);
+      case 'picturesLeftOut':
+        return toast(
+          `${formatCount(message.count, 'picture')} could not be pasted. Use the photo button to add pictures.`,
+        );
+    }
+  });
+
+  return (
+    <FieldFrame {...frame}>
+      <View style={[styles.box, focused && styles.focused, !!frame.error && styles.invalid]}>
+        <TextPage ref={page} {...{ session, placeholder, minHeight }} html={value} label={frame.label} editable />
+      </View>
+      <LinkSheet
+        open={sheet?.kind === 'link'}
+        selection={sheet?.selection ?? idleSelection}
+        onAddress={(href, text) => setLink({ href, fileId: null }, text)}
+        onPdf={linkToPdf}
+        onClose={() => closeSheet()}
+      />
+      <PhotoSheet
+        words={sheet?.kind === 'photoWords' ? sheet.selection.photo : null}
+        onChange={(words) => session.send({ type: 'describePhoto', words })}
+        onRemove={() => closeSheet({ name: 'removePhoto' })}
+        onClose={() => closeSheet()}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  box: { ...cardSurface(colors), borderWidth: 1, borderColor: colors.outline },
+  focused: { borderColor: colors.accent, boxShadow: `0 0 0 3px ${colors.accentSoft}` },
+  invalid: { borderColor: colors.danger },
+}));

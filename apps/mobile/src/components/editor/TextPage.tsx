@@ -1,0 +1,73 @@
+import { useEffect, useLayoutEffect, type Ref } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Banner } from '@/components/Banner';
+import { PageFrame } from '@/components/editor/PageFrame';
+import { Spinner } from '@/components/Spinner';
+import type { PageSession } from '@/editor/pageSession';
+import { preloadEditorPage, usePageSource } from '@/editor/pageSource';
+import { feedPictures } from '@/editor/pictureFeed';
+import type { PageSettings } from '@/editor/protocol';
+import { palettes } from '@/theme/palette';
+import { layout } from '@/theme/tokens';
+import { useScheme } from '@/theme/usePalette';
+import { pictureDataUri } from '@/editor/files';
+
+interface TextPageProps extends Omit<PageSettings, 'look'> {
+  session: PageSession;
+  html: string;
+  ref?: Ref<View>;
+}
+
+const MAX_FONT_SCALE = 2;
+
+/** The editor page in the app's theme, as tall as its text. */
+export function TextPage({ session, html, label, placeholder, editable, minHeight, ref }: TextPageProps) {
+  const source = usePageSource();
+  const scheme = useScheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const height = useStore(session.state, (state) => state.height);
+
+  useLayoutEffect(() => {
+    const look = { scheme, fontScale, colors: palettes[scheme] };
+    session.configure({ label, placeholder, editable, minHeight, look });
+  }, [session, label, placeholder, editable, minHeight, scheme, fontScale]);
+  useLayoutEffect(() => session.show(html), [session, html]);
+  useEffect(() => feedPictures(session, pictureDataUri), [session]);
+
+  if (source.failed) {
+    return (
+      <Banner
+        title="This text cannot be shown yet"
+        message="Nothing is lost. It opens as soon as you are connected."
+        action={{ label: 'Try again', onPress: preloadEditorPage }}
+      />
+    );
+  }
+  return (
+    <View ref={ref} collapsable={false} style={{ height: height ?? Math.max(minHeight, layout.target) }}>
+      {source.html !== null && (
+        // Hidden until it has its text and theme, so that no white page flashes in the dark.
+        <View style={[StyleSheet.absoluteFill, height === null && styles.hidden]}>
+          <PageFrame
+            ref={session.attach}
+            html={source.html}
+            label={label}
+            onMessage={session.receive}
+            onEnded={session.pageEnded}
+          />
+        </View>
+      )}
+      {height === null && (
+        <View style={[StyleSheet.absoluteFill, styles.waiting]}>
+          <Spinner />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+  waiting: { justifyContent: 'center', pointerEvents: 'none' },
+});

@@ -1,0 +1,117 @@
+import type { Editor } from '@tiptap/core';
+import { EditorState } from '@tiptap/pm/state';
+import type { HostMessage, PageSettings } from '../protocol';
+import { ChangeReporter } from './changes';
+import { describePhoto, runCommand } from './commands';
+import { createEditor } from './createEditor';
+import { documentOf } from './documentHtml';
+import { listenToHost, tellHost } from './host';
+import { linkTargetOf } from './link';
+import { applyLook } from './look';
+import { receivePicture } from './pictures';
+import { caretOf, selectionOf } from './selection';
+
+const COMPOSITION_POLL_MS = 50;
+
+class Page {
+  private settings: PageSettings;
+  private readonly editor: Editor;
+  private changes: ChangeReporter | undefined;
+  private loadTimer: number | undefined;
+  private selectionTimer: number | undefined;
+  private toldSelection = '';
+
+  constructor(settings: PageSettings) {
+    this.settings = settings;
+    applyLook(settings);
+    this.editor = createEditor({ getSettings: () => this.settings, beforeAsking: () => this.tellSelection() });
+    this.editor.on('update', () => this.changes?.edited(this.editor.state.doc));
+    this.editor.on('transaction', () => this.tellSelectionSoon());
+    this.editor.on('focus', () => tellHost({ type: 'focus', focused: true }));
+    this.editor.on('blur', () => {
+      this.changes?.report();
+      tellHost({ type: 'focus', focused: false });
+    });
+    // Timers may never fire again once the app is in the background.
+    document.addEventListener('visibilitychange', () => this.changes?.report());
+    document.addEventListener('click', (event) => this.followLink(event));
+    new ResizeObserver(() => this.tellHeight()).observe(document.body);
+  }
+
+  receive(message: HostMessage): void {
+    switch (message.type) {
+      case 'settings':
+        this.settings = message.settings;
+        return applyLook(message.settings);
+      case 'load':
+        return this.load(message.html, message.edition);
+      case 'command':
+        runCommand(this.editor, message.command);
+        return this.tellSelectionSoon();
+      case 'describePhoto':
+        return describePhoto(this.editor, message.words);
+      case 'blur':
+        return this.editor.view.dom.blur();
+      case 'picture':
+        return receivePicture(message.fileId, message.dataUri);
+      case 'flush':
+        this.changes?.report();
+        return tellHost({ type: 'flushed', request: message.request });
+    }
+  }
+
+  private load(html: string, edition: number): void {
+    const { view, schema, state } = this.editor;
+    window.clearTimeout(this.loadTimer);
+    // Changing the text under a keyboard that is composing a word garbles or doubles it.
+    if (view.composing) {
+      this.loadTimer = window.setTimeout(() => this.load(html, edition), COMPOSITION_POLL_MS);
+      return;
+    }
+    const doc = documentOf(html, schema);
+    // A new state, so that Undo cannot reach back into the text that was replaced.
+    view.updateState(EditorState.create({ doc, plugins: state.plugins }));
+    this.changes = new ChangeReporter({ html, edition, doc });
+    this.tellHeight();
+    this.tellSelectionSoon();
+  }
+
+  private tellHeight(): void {
+    if (this.changes) tellHost({ type: 'height', height: Math.ceil(document.body.getBoundingClientRect().height) });
+  }
+
+  private tellSelectionSoon(): void {
+    this.selectionTimer ??= window.setTimeout(() => {
+      this.selectionTimer = undefined;
+      this.tellSelection();
+      const caret = this.editor.view.hasFocus() && caretOf(this.editor);
+      if (caret) tellHost({ type: 'caret', caret });
+    });
+  }
+
+  private tellSelection(): void {
+    const selection = selectionOf(this.editor);
+    const summary = JSON.stringify(selection);
+    if (summary === this.toldSelection) return;
+    this.toldSelection = summary;
+    tellHost({ type: 'selection', selection });
+  }
+
+  /** The page itself never navigates. For a reader, the app opens the link. */
+  private followLink(event: MouseEvent): void {
+    const anchor = event.target instanceof Element ? event.target.closest('a') : null;
+    if (!anchor) return;
+    event.preventDefault();
+    const target = linkTargetOf(anchor);
+    if (target && !this.settings.editable) tellHost({ type: 'openLink', target });
+  }
+}
+
+let page: Page | undefined;
+listenToHost((message) => {
+  if (page) page.receive(message);
+  else if (message.type === 'settings') page = new Page(message.settings);
+});
+// Dropping a file beside the text would otherwise open it in place of the page.
+for (const type of ['dragover', 'drop']) document.addEventListener(type, (event) => event.preventDefault());
+tellHost({ type: 'ready' });

@@ -1,0 +1,127 @@
+import { createStore } from 'zustand';
+import {
+  idleSelection,
+  type Command,
+  type HostMessage,
+  type PageMessage,
+  type PageSettings,
+  type SelectionState,
+} from '@/editor/protocol';
+
+/** The WebView or iframe that holds the page. */
+export interface PageFrameHandle {
+  send(message: HostMessage): void;
+  focus(): void;
+}
+
+export type PageState = { height: number | null; selection: SelectionState };
+
+const FLUSH_TIMEOUT_MS = 1000;
+const REMEMBERED_REPORTS = 20;
+
+/** The app's side of one editor page. It owns the text, so the page can die and start again at any time. */
+export class PageSession {
+  readonly state = createStore<PageState>(() => ({ height: null, selection: idleSelection }));
+  private readonly listeners = new Set<(message: PageMessage) => void>();
+  private readonly flushes = new Map<number, () => void>();
+  private frame: PageFrameHandle | null = null;
+  private settings: PageSettings | undefined;
+  private ready = false;
+  private html = '';
+  private edition = 0;
+  private lastFlush = 0;
+  /** Texts that the page reported and that the form has not handed back yet. */
+  private awaitingEcho: string[] = [];
+  private waitingCommands: Command[] = [];
+
+  readonly attach = (frame: PageFrameHandle | null): void => {
+    this.frame = frame;
+  };
+
+  /** Returns the function that stops listening. */
+  listen(listener: (message: PageMessage) => void): () => void {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  }
+
+  configure(settings: PageSettings): void {
+    this.settings = settings;
+    this.send({ type: 'settings', settings });
+  }
+
+  /** Replaces the page's text, unless this is the form handing back, perhaps late, what the page reported. */
+  show(html: string): void {
+    const echoed = this.awaitingEcho.indexOf(html);
+    this.awaitingEcho = echoed < 0 ? [] : this.awaitingEcho.slice(echoed + 1);
+    if (echoed >= 0 || html === this.html) return;
+    this.html = html;
+    this.load();
+  }
+
+  /** A command waits for a page that is starting again: the system may end it while the camera is open. */
+  run(command: Command): void {
+    if (!this.ready) return void this.waitingCommands.push(command);
+    this.frame?.focus();
+    this.send({ type: 'command', command });
+  }
+
+  send(message: HostMessage): void {
+    if (this.ready) this.frame?.send(message);
+  }
+
+  /** Resolves once the page has reported its latest text, or has failed to answer. */
+  flush(): Promise<void> {
+    if (!this.ready) return Promise.resolve();
+    const request = ++this.lastFlush;
+    return new Promise((resolve) => {
+      const finish = () => {
+        clearTimeout(timer);
+        this.flushes.delete(request);
+        resolve();
+      };
+      const timer = setTimeout(finish, FLUSH_TIMEOUT_MS);
+      this.flushes.set(request, finish);
+      this.send({ type: 'flush', request });
+    });
+  }
+
+  readonly pageEnded = (): void => {
+    this.ready = false;
+    this.flushes.forEach((finish) => finish());
+    this.receive({ type: 'focus', focused: false });
+  };
+
+  readonly receive = (message: PageMessage): void => {
+    switch (message.type) {
+      case 'ready':
+        this.start();
+        break;
+      case 'change':
+        if (message.edition !== this.edition) return;
+        this.html = message.html;
+        this.awaitingEcho = [...this.awaitingEcho.slice(-REMEMBERED_REPORTS), message.html];
+        break;
+      case 'flushed':
+        return this.flushes.get(message.request)?.();
+      case 'height':
+        // A screen that is covered by another measures zero on the web.
+        if (message.height > 0) this.state.setState({ height: message.height });
+        break;
+      case 'selection':
+        this.state.setState({ selection: message.selection });
+        break;
+    }
+    this.listeners.forEach((listener) => listener(message));
+  };
+
+  private start(): void {
+    this.ready = true;
+    if (this.settings) this.configure(this.settings);
+    this.load();
+    for (const command of this.waitingCommands.splice(0)) this.run(command);
+  }
+
+  private load(): void {
+    this.send({ type: 'load', html: this.html, edition: ++this.edition });
+  }
+}
