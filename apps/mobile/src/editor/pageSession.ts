@@ -34,9 +34,11 @@ export class PageSession {
   private awaitingEcho: string[] = [];
   private waitingCommands: Command[] = [];
 
-  readonly attach = (frame: PageFrameHandle | null): void => {
+  /** Returns the function to call when the frame goes away. */
+  attach(frame: PageFrameHandle): () => void {
     this.frame = frame;
-  };
+    return () => void (this.frame = null);
+  }
 
   /** Returns the function that stops listening. */
   listen(listener: (message: PageMessage) => void): () => void {
@@ -85,13 +87,14 @@ export class PageSession {
     });
   }
 
-  readonly pageEnded = (): void => {
+  /** The system ended the page. A new one will say when it is ready. */
+  pageEnded(): void {
     this.ready = false;
     this.flushes.forEach((finish) => finish());
     this.receive({ type: 'focus', focused: false });
-  };
+  }
 
-  readonly receive = (message: PageMessage): void => {
+  receive(message: PageMessage): void {
     switch (message.type) {
       case 'ready':
         this.start();
@@ -112,7 +115,7 @@ export class PageSession {
         break;
     }
     this.listeners.forEach((listener) => listener(message));
-  };
+  }
 
   private start(): void {
     this.ready = true;

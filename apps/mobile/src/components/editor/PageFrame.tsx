@@ -1,37 +1,34 @@
-import { useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
-import type { PageFrameHandle } from '@/editor/pageSession';
+import type { PageSession } from '@/editor/pageSession';
 import { HOST_EVENT, type PageMessage } from '@/editor/protocol';
 
 export interface PageFrameProps {
   html: string;
   label: string;
-  onMessage: (message: PageMessage) => void;
-  /** The system ended the page. A new one is on its way, and will say when it is ready. */
-  onEnded: () => void;
-  ref: Ref<PageFrameHandle>;
+  session: PageSession;
 }
 
-export function PageFrame({ html, onMessage, onEnded, ref }: PageFrameProps) {
+export function PageFrame({ html, session }: PageFrameProps) {
   const webView = useRef<WebView>(null);
   const [life, setLife] = useState(0);
 
-  useImperativeHandle(
-    ref,
-    () => ({
-      send(message) {
-        const event = `new CustomEvent('${HOST_EVENT}', { detail: ${JSON.stringify(message)} })`;
-        webView.current?.injectJavaScript(`window.dispatchEvent(${event}); true;`);
-      },
-      focus: () => webView.current?.requestFocus(),
-    }),
-    [],
+  useLayoutEffect(
+    () =>
+      session.attach({
+        send(message) {
+          const event = `new CustomEvent('${HOST_EVENT}', { detail: ${JSON.stringify(message)} })`;
+          webView.current?.injectJavaScript(`window.dispatchEvent(${event}); true;`);
+        },
+        focus: () => webView.current?.requestFocus(),
+      }),
+    [session],
   );
 
   // Android cannot reuse a WebView whose renderer is gone, so both platforms get a new one.
   const restart = () => {
-    onEnded();
+    session.pageEnded();
     setLife((count) => count + 1);
   };
 
@@ -43,7 +40,7 @@ export function PageFrame({ html, onMessage, onEnded, ref }: PageFrameProps) {
       // An address outside this list would be handed to the system's browser, so all come here to be refused.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
-      onMessage={({ nativeEvent }) => onMessage(JSON.parse(nativeEvent.data) as PageMessage)}
+      onMessage={({ nativeEvent }) => session.receive(JSON.parse(nativeEvent.data) as PageMessage)}
       onContentProcessDidTerminate={restart}
       onRenderProcessGone={restart}
       scrollEnabled={false}

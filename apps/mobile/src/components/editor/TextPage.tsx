@@ -49,13 +49,7 @@ export function TextPage({ session, html, label, placeholder, editable, minHeigh
       {source.html !== null && (
         // Hidden until it has its text and theme, so that no white page flashes in the dark.
         <View style={[StyleSheet.absoluteFill, height === null && styles.hidden]}>
-          <PageFrame
-            ref={session.attach}
-            html={source.html}
-            label={label}
-            onMessage={session.receive}
-            onEnded={session.pageEnded}
-          />
+          <PageFrame session={session} html={source.html} label={label} />
         </View>
       )}
       {height === null && (

@@ -37,11 +37,10 @@ export const Link = Mark.create({
       find: /(?:^|[\s(])([^\s(]+?)([.,;:!?)]*) $/,
       handler: ({ state, range, match: [, word = '', punctuation = ''] }) => {
         const href = obviousAddress(word);
-        const to = range.to - punctuation.length;
+        const to = range.to - `${punctuation} `.length;
         const from = to - word.length;
-        if (!href || !state.selection.empty || from < 0 || state.doc.textBetween(from, to) !== word) return null;
-        if (state.doc.rangeHasMark(from, to, this.type)) return null;
-        state.tr.insertText(' ', range.to).addMark(from, to, this.type.create({ href }));
+        if (!href || state.doc.rangeHasMark(from, to, this.type)) return null;
+        state.tr.addMark(from, to, this.type.create({ href }));
         return undefined;
       },
     });

@@ -1,0 +1,69 @@
+import { afterEach, expect, it, vi } from 'vitest';
+import { PageSession } from './pageSession';
+import type { HostMessage } from './protocol';
+
+function openPage(html: string) {
+  const session = new PageSession();
+  const sent: HostMessage[] = [];
+  const reported: string[] = [];
+  session.attach({ send: (message) => sent.push(message), focus() {} });
+  session.listen((message) => message.type === 'change' && reported.push(message.html));
+  session.show(html);
+  session.receive({ type: 'ready' });
+  const loads = () => sent.filter((message) => message.type === 'load');
+  const type = (text: string, edition = loads().at(-1)!.edition) =>
+    session.receive({ type: 'change', html: text, edition });
+  return { session, sent, reported, type, loaded: () => loads().map((load) => load.html) };
+}
+
+afterEach(() => vi.useRealTimers());
+
+it('does not undo typing when the form hands an earlier report back late', () => {
+  const { session, type, loaded } = openPage('a');
+  type('ab');
+  type('abc');
+  session.show('ab');
+  session.show('abc');
+  expect(loaded()).toEqual(['a']);
+});
+
+it('loads a restored text even if the page once reported the same', () => {
+  const { session, type, loaded } = openPage('a');
+  for (const html of ['ab', 'abc']) {
+    type(html);
+    session.show(html);
+  }
+  session.show('ab');
+  expect(loaded()).toEqual(['a', 'ab']);
+});
+
+it('ignores a late report about a text that has been replaced', () => {
+  const { session, type, reported } = openPage('mine');
+  session.show('theirs');
+  type('mine!', 1);
+  type('theirs!');
+  expect(reported).toEqual(['theirs!']);
+});
+
+it('lets a save go ahead when the page does not answer', async () => {
+  vi.useFakeTimers();
+  const flushed = vi.fn();
+  void openPage('a').session.flush().then(flushed);
+  await vi.advanceTimersByTimeAsync(999);
+  expect(flushed).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  expect(flushed).toHaveBeenCalled();
+});
+
+it('adds a photo that was picked while the page was dead once the text is back', () => {
+  const { session, sent, type } = openPage('a');
+  type('ab');
+  session.pageEnded();
+  sent.length = 0;
+  session.run({ name: 'insertPhotos', photos: [{ fileId: 'id', alt: '' }] });
+  session.receive({ type: 'ready' });
+  expect(sent).toMatchObject([
+    { type: 'load', html: 'ab' },
+    { type: 'command', command: { name: 'insertPhotos' } },
+  ]);
+});
