@@ -1,0 +1,37 @@
+import type { ActivityEntry, ActivityQuery } from '@cms/contract/activity';
+import type { Page } from '@cms/contract/paging';
+import { countAll, listOf, type Db } from '../db/db.ts';
+import { onPage } from '../db/paging.ts';
+import { readableSections, requireSectionOfType, type Member } from '../projects/member.ts';
+
+export async function listActivity(
+  db: Db,
+  member: Member,
+  { page, userId, sectionId }: ActivityQuery,
+): Promise<Page<ActivityEntry>> {
+  let entries = db.read.selectFrom('activity').where('activity.projectId', '=', member.project.id);
+  if (userId) entries = entries.where('userId', '=', userId);
+  if (sectionId) entries = entries.where('sectionId', '=', sectionId);
+  if (member.user.role !== 'admin') {
+    requireSectionOfType(member, 'info', 'read');
+    const readable = listOf(
+      db.read,
+      readableSections(member).map((section) => section.id),
+    );
+    entries = entries.where((eb) =>
+      eb.or([eb('sectionId', 'in', readable), eb('sectionId', 'is', null).and('userId', '=', member.user.id)]),
+    );
+  }
+
+  const [[count], rows] = await Promise.all([
+    db.scan(entries.select(countAll)),
+    db.scan(
+      entries
+        .leftJoin('users', 'users.id', 'userId')
+        .select(['seq', 'userId', 'users.name as userName', 'action', 'sectionId', 'recordId', 'subject', 'at'])
+        .orderBy('seq', 'desc')
+        .$call(onPage(page)),
+    ),
+  ]);
+  return { items: rows.map(({ seq, ...entry }) => ({ id: String(seq), ...entry })), total: count?.total ?? 0, page };
+}

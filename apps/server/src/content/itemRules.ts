@@ -1,0 +1,36 @@
+import type { Values } from '@cms/contract/values';
+import { timestamp, type Queries } from '../db/db.ts';
+import { Refusal } from '../http/refusal.ts';
+import { isProvider, type Member } from '../projects/member.ts';
+import type { StoredSection } from '../projects/sections.ts';
+import { claimSlug, claimSlugFromTitle } from './slugs.ts';
+
+/** Stops what would break a site that finds this section's items by slug. */
+export function refuseIfFixed(member: Member, section: StoredSection): void {
+  if (!section.content?.fixed || isProvider(member)) return;
+  throw new Refusal(
+    403,
+    'fixed_item',
+    'Your website relies on these items. You can change their words, but only your provider can add, remove, move or hide them',
+  );
+}
+
+/** Fills in what every content item must have: a state, a slug, and a date once it is published. */
+export async function completeItem(
+  trx: Queries,
+  member: Member,
+  section: StoredSection,
+  item: { id: string; stored: Values; changes: Values },
+): Promise<Values> {
+  const { stored, changes } = item;
+  if (['slug', 'state', 'publishAt'].some((key) => key in changes)) refuseIfFixed(member, section);
+
+  const values = { ...stored, ...changes };
+  values.state ??= 'draft';
+  values.publishAt ??= values.state === 'published' ? timestamp() : null;
+
+  const owner = { sectionId: section.id, recordId: item.id };
+  if (typeof changes.slug === 'string') values.slug = await claimSlug(trx, owner, changes.slug);
+  values.slug ??= await claimSlugFromTitle(trx, owner, String(values.title));
+  return values;
+}

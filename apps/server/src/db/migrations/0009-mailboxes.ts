@@ -1,0 +1,6 @@
+import type { Queries } from '../db.ts';
+import { define } from '../ddl.ts';
+
+export interface MailboxesTables {}
+
+export const createMailboxes = (trx: Queries) => define(trx, ``);

@@ -1,0 +1,101 @@
+import { listOf, type Queries } from '../db/db.ts';
+import { invalid } from '../http/refusal.ts';
+import { readableSections, isProvider, type Member } from '../projects/member.ts';
+
+export interface FileUse {
+  fileId: string;
+  /** The field that holds it. */
+  key: string;
+  mustBePhoto: boolean;
+}
+
+/** Refuses files that the member may not put into this section, and takes the others out of the trash. */
+export async function claimFiles(trx: Queries, member: Member, sectionId: string, uses: FileUse[]): Promise<void> {
+  if (uses.length === 0) return;
+  const readable = readableSections(member);
+  const ids = uses.map((use) => use.fileId);
+  const rows = await trx
+    .selectFrom('files')
+    .select(['id', 'sectionId', 'mime', 'uploadedBy'])
+    .select((eb) =>
+      eb
+        .selectFrom('fileReferences')
+        .select('fileId')
+        .whereRef('fileId', '=', 'files.id')
+        .where('pendingOf', 'in', ['', member.user.id])
+        .where(
+          'fileReferences.sectionId',
+          'in',
+          listOf(
+            trx,
+            readable.map(({ id }) => id),
+          ),
+        )
+        .limit(1)
+        .as('seenInRecord'),
+    )
+    .where('projectId', '=', member.project.id)
+    .where('id', 'in', listOf(trx, ids))
+    .execute();
+  const files = new Map(rows.map((row) => [row.id, row]));
+  const seesLibrary = isProvider(member) || readable.some(({ type }) => type === 'files');
+
+  for (const { fileId, key, mustBePhoto } of uses) {
+    const file = files.get(fileId);
+    const visible =
+      file &&
+      (file.sectionId
+        ? readable.some(({ id }) => id === file.sectionId)
+        : seesLibrary || file.seenInRecord || file.uploadedBy === member.user.id);
+    if (!file || !visible) throw invalid({ [key]: 'This file does not exist, or has not finished uploading' });
+    if (file.sectionId && file.sectionId !== sectionId)
+      throw invalid({ [key]: 'This file belongs to another section and cannot be used here' });
+    if (mustBePhoto && !file.mime.startsWith('image/')) throw invalid({ [key]: 'Choose a photo, not a document' });
+  }
+  await reviveFiles(trx, member.project.id, ids);
+}
+
+/** A file in use is never in the trash. */
+export async function reviveFiles(trx: Queries, projectId: string, fileIds: string[]): Promise<void> {
+  await trx
+    .updateTable('files')
+    .set({ deletedAt: null })
+    .where('id', 'in', listOf(trx, fileIds))
+    .where('projectId', '=', projectId)
+    .where('deletedAt', 'is not', null)
+    .execute();
+}
+
+interface Holder {
+  projectId: string;
+  sectionId: string;
+  recordId: string;
+  /** The user whose pending changes these are; absent for the saved record. */
+  pendingOf?: string;
+  liveFrom?: string | null;
+}
+
+/** Records which files a record uses now. Ids that are not files the section may hold, as in a retyped field, are passed over. */
+export async function setReferences(trx: Queries, holder: Holder, fileIds: string[]): Promise<void> {
+  const { projectId, sectionId, recordId, pendingOf = '', liveFrom = null } = holder;
+  await trx.deleteFrom('fileReferences').where('recordId', '=', recordId).where('pendingOf', '=', pendingOf).execute();
+  if (fileIds.length === 0) return;
+  await trx
+    .insertInto('fileReferences')
+    .columns(['fileId', 'recordId', 'pendingOf', 'sectionId', 'liveFrom'])
+    .expression((eb) =>
+      eb
+        .selectFrom('files')
+        .select([
+          'id',
+          eb.val(recordId).as('recordId'),
+          eb.val(pendingOf).as('pendingOf'),
+          eb.val(sectionId).as('sectionId'),
+          eb.val(liveFrom).as('liveFrom'),
+        ])
+        .where('id', 'in', listOf(trx, fileIds))
+        .where('projectId', '=', projectId)
+        .where((file) => file('sectionId', 'is', null).or('sectionId', '=', sectionId)),
+    )
+    .execute();
+}

@@ -1,0 +1,36 @@
+import { readFile } from 'node:fs/promises';
+import { extname, join } from 'node:path';
+import fastifyStatic from '@fastify/static';
+import type { FastifyReply } from 'fastify';
+import type { Routes } from './app.ts';
+import { panelDir } from './assets.ts';
+
+const route = { config: { access: 'public' }, schema: { hide: true } } as const;
+const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+
+/** The app's web build. Any address that is not a file is one of its screens. */
+export const panelRoutes: Routes = async (app) => {
+  await app.register(fastifyStatic, {
+    root: panelDir,
+    serve: false,
+    preCompressed: true,
+    cacheControl: false,
+    dotfiles: 'allow',
+  });
+
+  // The build writes the policy, since only it knows the hashes of the page's scripts.
+  const sendScreen = async (reply: FastifyReply) =>
+    reply
+      .header('content-security-policy', await readFile(join(panelDir, 'policy.txt'), 'utf8'))
+      .header('cache-control', 'no-cache')
+      .sendFile('index.html');
+
+  app.get('/', route, (_, reply) => reply.redirect('/app'));
+  app.get('/app', route, (_, reply) => sendScreen(reply));
+  app.get<{ Params: { '*': string } }>('/app/*', route, ({ params: { '*': path } }, reply) => {
+    if (['', '.html'].includes(extname(path))) return sendScreen(reply);
+    return reply
+      .header('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache')
+      .sendFile(path);
+  });
+};

@@ -1,0 +1,25 @@
+import type { Manifest, User } from '@cms/contract/manifest';
+import type { Queries } from '../db/db.ts';
+import { levelIn, licenceExpired, readableSections, type Member } from './member.ts';
+
+export async function buildManifest(read: Queries, user: User, member: Member | undefined): Promise<Manifest> {
+  if (!member) return { project: null, user, sections: [] };
+
+  const { sectionsVersion, contentVersion, ...project } = member.project;
+  const expired = licenceExpired(project);
+  const rows = await read
+    .selectFrom('sections')
+    .select(['id', 'recordCount'])
+    .where('projectId', '=', project.id)
+    .execute();
+  const counts = new Map(rows.map((row) => [row.id, row.recordCount]));
+  return {
+    project: { ...project, licenceExpired: expired },
+    user,
+    sections: readableSections(member).map((stored) => {
+      const { seq, ...section } = stored;
+      const level = levelIn(member, stored) === 'edit' && !expired ? 'edit' : 'read';
+      return { ...section, level, recordCount: counts.get(section.id) ?? 0 };
+    }),
+  };
+}

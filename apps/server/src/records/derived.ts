@@ -1,0 +1,140 @@
+import { liveFrom } from '@cms/contract/content';
+import { limits } from '@cms/contract/limits';
+import { fieldsOf } from '@cms/contract/sections';
+import { valueAt, type Values } from '@cms/contract/values';
+import { sql } from 'kysely';
+import { jsonRows, type Queries } from '../db/db.ts';
+import type { Slot } from '../db/migrations/0003-records.ts';
+import { prepared } from '../db/prepared.ts';
+import { setReferences, type FileUse } from '../files/references.ts';
+import { fileIdsIn, textOfHtml } from '../html/read.ts';
+import type { StoredSection } from '../projects/sections.ts';
+import { wordsToIndex } from '../search/words.ts';
+import { POSITION, slotsOf, sortKey } from './slots.ts';
+import { parseRow, type RecordRow } from './stored.ts';
+
+const SLOTS = Array.from({ length: limits.indexSlots }, (_, index): Slot => `s${index}`);
+const REBUILD_BATCH = 200;
+
+export function fileUses(section: StoredSection, values: Values): FileUse[] {
+  return fieldsOf(section).flatMap(({ key, type }) => {
+    const value = valueAt(values, key);
+    if (typeof value !== 'string') return [];
+    if (type === 'richtext')
+      return fileIdsIn(value).map(({ id, as }) => ({ fileId: id, key, mustBePhoto: as === 'image' }));
+    return type === 'image' || type === 'file' ? [{ fileId: value, key, mustBePhoto: type === 'image' }] : [];
+  });
+}
+
+function searchedText(section: StoredSection, values: Values): string {
+  const texts = fieldsOf(section).map(({ key, type }) => {
+    const value = valueAt(values, key) ?? '';
+    if (type === 'richtext') return textOfHtml(String(value));
+    return ['text', 'number', 'date', 'select'].includes(type) && !(section.content && key === 'state')
+      ? String(value)
+      : '';
+  });
+  return texts.join(' ');
+}
+
+function slotValue(record: RecordRow, key: string, type: string): unknown {
+  if (key === POSITION) return record.position;
+  // An item with no publish date yet takes its place in the list from the day it was started.
+  return valueAt(record.values, key) ?? (type === 'instant' ? record.createdAt : null);
+}
+
+type IndexRow = { seq: number; sectionSeq: number } & Record<Slot, string | null>;
+const upsertIndexRow = prepared((trx, row: IndexRow) => {
+  const slots = Object.fromEntries(SLOTS.map((slot) => [slot, row[slot]]));
+  return trx
+    .insertInto('recordIndex')
+    .values({ seq: row.seq, sectionSeq: row.sectionSeq, ...slots })
+    .onConflict((conflict) => conflict.column('seq').doUpdateSet(slots));
+});
+
+function indexRow(section: StoredSection, record: RecordRow): IndexRow {
+  const row: IndexRow = { seq: record.seq, sectionSeq: section.seq };
+  for (const slot of SLOTS) row[slot] = null;
+  for (const { slot, key, type } of slotsOf(section)) row[slot] = sortKey(type, slotValue(record, key, type));
+  return row;
+}
+
+interface WordChange {
+  sectionSeq: number;
+  seq: number;
+  words: string;
+}
+const insertWords = prepared((trx, { sectionSeq, seq, words }: WordChange) => ({
+  compile: () =>
+    sql`insert into "recordWords" select ${sectionSeq}, value, ${seq} from ${jsonRows(trx, words)}`.compile(trx),
+}));
+const deleteWords = prepared((trx, { sectionSeq, seq, words }: WordChange) =>
+  trx
+    .deleteFrom('recordWords')
+    .where('sectionSeq', '=', sectionSeq)
+    .where('seq', '=', seq)
+    .where('word', 'in', sql<string>`(select value from ${jsonRows(trx, words)})`),
+);
+
+async function updateWords(trx: Queries, sectionSeq: number, seq: number, textBefore: string, textAfter: string) {
+  if (textBefore === textAfter) return;
+  const [before, after] = [wordsToIndex(textBefore), wordsToIndex(textAfter)];
+  const gone = [...before].filter((word) => !after.has(word));
+  const added = [...after].filter((word) => !before.has(word));
+  if (gone.length > 0) await deleteWords(trx, { sectionSeq, seq, words: JSON.stringify(gone) });
+  if (added.length > 0) await insertWords(trx, { sectionSeq, seq, words: JSON.stringify(added) });
+}
+
+/**
+ * Brings what is derived from a record up to date: its index row, its words and its file references.
+ * `before` is the record as it was last derived; a record in the trash has nothing derived.
+ */
+export async function derive(
+  trx: Queries,
+  section: StoredSection,
+  before: RecordRow | undefined,
+  record: RecordRow,
+): Promise<void> {
+  const [was, is] = [before, record].map((state) => (state && !state.deletedAt ? state : undefined));
+
+  const row = is && indexRow(section, is);
+  if (!row) await trx.deleteFrom('recordIndex').where('seq', '=', record.seq).execute();
+  else if (!was || JSON.stringify(indexRow(section, was)) !== JSON.stringify(row)) await upsertIndexRow(trx, row);
+
+  const textOf = (state?: RecordRow) => (state ? searchedText(section, state.values) : '');
+  await updateWords(trx, section.seq, record.seq, textOf(was), textOf(is));
+
+  const referencesOf = (state?: RecordRow) => ({
+    fileIds: state ? fileUses(section, state.values).map((use) => use.fileId) : [],
+    liveFrom: state && section.content ? liveFrom(state.values) : null,
+  });
+  const [old, now] = [referencesOf(was), referencesOf(is)];
+  if (old.fileIds.length + now.fileIds.length === 0 || JSON.stringify(old) === JSON.stringify(now)) return;
+  await setReferences(
+    trx,
+    { projectId: section.projectId, sectionId: section.id, recordId: record.id, liveFrom: now.liveFrom },
+    now.fileIds,
+  );
+}
+
+/** Derives everything anew, after a section's definition changed. Stored values are not touched. */
+export async function rebuildSection(trx: Queries, section: StoredSection): Promise<void> {
+  await trx.deleteFrom('recordWords').where('sectionSeq', '=', section.seq).execute();
+  await trx.deleteFrom('fileReferences').where('sectionId', '=', section.id).where('pendingOf', '=', '').execute();
+  for (let after = 0; ;) {
+    const rows = await trx
+      .selectFrom('recordIndex')
+      .innerJoin('records', 'records.seq', 'recordIndex.seq')
+      .selectAll('records')
+      .where('sectionSeq', '=', section.seq)
+      .where('recordIndex.seq', '>', after)
+      .orderBy('recordIndex.seq')
+      .limit(REBUILD_BATCH)
+      .execute();
+    if (rows.length === 0) return;
+    for (const row of rows) {
+      await derive(trx, section, undefined, parseRow(row));
+      after = row.seq;
+    }
+  }
+}

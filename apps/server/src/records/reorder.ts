@@ -1,0 +1,33 @@
+import { logActivity } from '../activity/log.ts';
+import { noteLiveChange } from '../content/liveChanges.ts';
+import { listOf, type Queries } from '../db/db.ts';
+import { invalid } from '../http/refusal.ts';
+import type { Member } from '../projects/member.ts';
+import { derive } from './derived.ts';
+import { newestDefinition } from './store.ts';
+import { parseRow, requireRecordSection } from './stored.ts';
+
+/** Moving an item makes no new version, so it never conflicts with someone who is editing it. */
+export async function reorderRecords(trx: Queries, member: Member, sectionId: string, ids: string[]): Promise<void> {
+  const section = await newestDefinition(trx, member, requireRecordSection(member, sectionId, 'edit'));
+  if (!section.content?.ordered) throw invalid({ ids: `${section.label} has no order of its own` });
+
+  const rows = await trx
+    .selectFrom('records')
+    .selectAll()
+    .where('id', 'in', listOf(trx, ids))
+    .where('sectionId', '=', sectionId)
+    .execute();
+  if (rows.length !== ids.length) throw invalid({ ids: `List each item once, and only items of ${section.label}` });
+
+  const places = rows.map((row) => row.position).sort((a, b) => a - b);
+  const placeOf = new Map(ids.map((id, index) => [id, places[index]]));
+  for (const record of rows.map(parseRow)) {
+    const position = placeOf.get(record.id) ?? record.position;
+    if (position === record.position) continue;
+    await trx.updateTable('records').set({ position }).where('seq', '=', record.seq).execute();
+    await derive(trx, section, record, { ...record, position });
+  }
+  await logActivity(trx, member, 'update', { sectionId, subject: `The order of ${section.label}` });
+  await noteLiveChange(trx, { projectId: member.project.id, sectionId });
+}

@@ -1,0 +1,36 @@
+import { fileURLToPath } from 'node:url';
+import { Piscina } from 'piscina';
+
+type Input<Task> = Task extends (input: infer Given) => unknown ? Given : never;
+type Output<Task> = Task extends (input: never) => infer Result ? Awaited<Result> : never;
+
+const IDLE_MS = 20_000;
+const fromSource = import.meta.url.endsWith('.ts');
+
+/** The build puts each `*.worker.ts` beside the bundle as `*.worker.js`. */
+function workerEntry(source: URL) {
+  if (!fromSource) return { filename: fileURLToPath(source).replace(/\.ts$/, '.js') };
+  return { filename: source.href, execArgv: ['--import', new URL('./typescript.mjs', import.meta.url).href] };
+}
+
+/**
+ * Runs the functions that a `*.worker.ts` module exports off the event loop. Threads start on first use
+ * and end when idle, which gives their memory back.
+ */
+export function createWorkerPool<Tasks>(source: URL, { threads }: { threads: number }) {
+  let pool: Piscina | undefined;
+  return {
+    run<Name extends keyof Tasks & string>(
+      name: Name,
+      input: Input<Tasks[Name]>,
+      signal?: AbortSignal,
+    ): Promise<Output<Tasks[Name]>> {
+      pool ??= new Piscina({ ...workerEntry(source), minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
+      return pool.run(input, { name, signal });
+    },
+    async close() {
+      await pool?.destroy();
+      pool = undefined;
+    },
+  };
+}
