@@ -44,7 +44,7 @@ export async function guardRoutes(app: App, { db, settings }: Services): Promise
   app.addHook('onRequest', async (request, reply) => {
     // Only the answer for an unknown address has no rule.
     const { access = 'public', whileExpired } = request.routeOptions.config;
-    if (access === 'public') return limitRate(request, reply);
+    if (access === 'public') return request.url === '/health' ? undefined : limitRate(request, reply);
 
     try {
       request.account = await authenticate(db, request.headers.authorization);
