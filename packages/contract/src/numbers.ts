@@ -9,6 +9,8 @@ const EXACT_DIGITS = 15;
 
 /** Reads a number as people type it in any European or English convention, and never guesses. */
 export function readNumber(typed: string): NumberReading {
+  // Folding would turn a superscript into a digit, and "2²" into 22.
+  if (/\p{No}/u.test(typed)) return NOT_A_NUMBER;
   const text = typed.normalize('NFKC').trim();
   const sign = /^[-−–]/.test(text) ? -1 : 1;
   const unsigned = text.replace(/^[-−–+]\s*/, '');

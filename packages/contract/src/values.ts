@@ -63,9 +63,9 @@ const rules: Record<string, (field: Field) => z.ZodType> = {
 function isBlank(field: Field, value: unknown): boolean {
   if (value === null || value === undefined) return true;
   if (typeof value !== 'string') return false;
-  if (field.type === 'richtext' && field.required)
-    return !/<(img|hr|table)\b/.test(value) && !value.replace(/<[^<>]*>|&nbsp;/g, '').trim();
-  return !/[^\s\u200b]/.test(value);
+  const shown =
+    field.type === 'richtext' && field.required ? value.replace(/<(?!img|hr|table)[^<>]*>|&nbsp;/g, '') : value;
+  return !/[^\s\u200b\p{Cc}]/u.test(shown);
 }
 
 const ruleCache = new WeakMap<Field, z.ZodType>();
@@ -117,9 +117,4 @@ export function changesSchema(fields: Field[], stored: Values = {}) {
     }
     return changes;
   });
-}
-
-/** The stored values after a save: omitted keys are kept, and null clears. */
-export function applyChanges(stored: Values, changes: Values): Values {
-  return { ...stored, ...changes };
 }
