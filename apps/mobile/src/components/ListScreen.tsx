@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement, type ReactNode, type RefAttributes } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,9 @@ import { useScreenScroll } from '@/components/useScreenScroll';
 import { space } from '@/theme/tokens';
 
 // Wrapping a component for Reanimated loses its type parameter.
-const AnimatedList = Animated.createAnimatedComponent(FlashList) as <Item>(props: FlashListProps<Item>) => ReactElement;
+const AnimatedList = Animated.createAnimatedComponent(FlashList) as <Item>(
+  props: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>,
+) => ReactElement;
 
 const MAX_COLUMNS = 8;
 
@@ -24,6 +26,8 @@ export interface Paging {
 
 interface ListScreenProps<Item> extends ScreenProps {
   items: readonly Item[] | undefined;
+  /** When it changes, as for another search or order, the list goes back to its top. */
+  listKey?: string;
   keyOf: (item: Item) => string;
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** Shown when there are no items: an EmptyState, usually inside a QueryState. */
@@ -40,6 +44,7 @@ interface ListScreenProps<Item> extends ScreenProps {
 export function ListScreen<Item>(props: ListScreenProps<Item>) {
   const {
     items,
+    listKey,
     keyOf,
     renderItem,
     empty,
@@ -51,6 +56,12 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   } = props;
   const { bottom } = useSafeAreaInsets();
   const { scrollY, scrollerProps, refreshControl } = useScreenScroll(frame.onRefresh);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    // The list does not report a scroll that it made itself.
+    scrollY.set(0);
+  }, [listKey, scrollY]);
 
   return (
     <ScreenFrame wide={tileWidth !== undefined} {...frame} scrollY={scrollY}>
@@ -64,6 +75,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
             {...scrollerProps}
             // On the web, this setting would take the focus from the search field at every scroll.
             keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+            ref={list}
             data={items}
             keyExtractor={keyOf}
             numColumns={columns}

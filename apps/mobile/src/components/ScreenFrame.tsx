@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reani
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack } from '@/components/goBack';
 import { IconButton } from '@/components/IconButton';
-import { ScreenNotices } from '@/components/ScreenNotices';
+import { ScreenNotices, ScreenStatus } from '@/components/ScreenNotices';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { titleGeometry } from '@/components/titleGeometry';
 import { centredColumn, hairline } from '@/theme/surfaces';
@@ -52,6 +52,7 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const notices = use(ScreenNotices);
+  const status = use(ScreenStatus);
   const [width, setWidth] = useState(window.width);
   const [actionsWidth, setActionsWidth] = useState(0);
   const [pinnedHeight, setPinnedHeight] = useState(0);
@@ -85,6 +86,7 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
           {back !== false && <IconButton label="Back" icon="chevron-back" onPress={leave} />}
           <ScreenTitle {...{ title, subtitle, geometry, scrollY }} />
           <View style={styles.actions} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+            {status}
             {Platform.OS === 'web' && props.onRefresh && (
               <IconButton label="Refresh" icon="refresh" tone="supporting" onPress={props.onRefresh} />
             )}
