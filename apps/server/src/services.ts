@@ -1,4 +1,3 @@
-import { mkdir } from 'node:fs/promises';
 import type { Db } from './db/db.ts';
 import { openDb } from './db/open.ts';
 import type { Settings } from './settings.ts';
@@ -13,7 +12,6 @@ export interface Services {
 }
 
 export async function openServices(settings: Settings): Promise<Services> {
-  await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
   const db = await openDb(settings);
   const storage = await openStorage(settings);
   return { settings, db, storage, close: () => db.close() };

@@ -26,7 +26,7 @@ export interface ServerOptions {
 
 async function inMemory(settings) {
   const db = openSqlite(':memory:');
-  await migrate(db);
+  await db.write(migrate);
   return { settings, db, storage: await openStorage(settings), close: () => db.close() };
 }
 

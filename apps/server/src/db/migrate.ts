@@ -1,4 +1,5 @@
-import { timestamp, type Db } from './db.ts';
+import { timestamp, type Queries } from './db.ts';
+import { define } from './ddl.ts';
 import { createProjects } from './migrations/0001-projects.ts';
 import { createAccounts } from './migrations/0002-accounts.ts';
 import { createRecords } from './migrations/0003-records.ts';
@@ -22,26 +23,28 @@ export const migrations = {
   '0009-mailboxes': createMailboxes,
 };
 
-/** Runs as one write, so it happens wholly or not at all, and once when several servers start together. */
-export function migrate(db: Db): Promise<void> {
-  return db.write(async (trx) => {
-    await trx.schema
-      .createTable('migrations')
-      .ifNotExists()
-      .addColumn('name', 'text', (column) => column.primaryKey())
-      .addColumn('at', 'text', (column) => column.notNull())
-      .execute();
-    const done = (await trx.selectFrom('migrations').select('name').execute()).map((row) => row.name);
-    const unknown = done.find((name) => !(name in migrations));
-    if (unknown)
-      throw new Error(
-        `The database was written by a newer release (it has migration ${unknown}). Upgrade cms to open it.`,
-      );
+/** The migrations that have run. It refuses a database from a newer release. */
+export async function appliedMigrations(trx: Queries): Promise<string[]> {
+  await define(trx, 'create table if not exists migrations (name text primary key, at text not null)');
+  const applied = (await trx.selectFrom('migrations').select('name').orderBy('name').execute()).map((row) => row.name);
+  refuseNewer(applied, 'database');
+  return applied;
+}
 
-    for (const [name, run] of Object.entries(migrations)) {
-      if (done.includes(name)) continue;
-      await run(trx);
-      await trx.insertInto('migrations').values({ name, at: timestamp() }).execute();
-    }
-  });
+export function refuseNewer(names: string[], what: string): void {
+  const unknown = names.find((name) => !(name in migrations));
+  if (unknown)
+    throw new Error(
+      `This ${what} was written by a newer release (it has migration ${unknown}). Upgrade cms to open it.`,
+    );
+}
+
+/** Run it in one write, so that it happens wholly or not at all, and once when several servers start together. */
+export async function migrate(trx: Queries, wanted = Object.keys(migrations)): Promise<void> {
+  const applied = await appliedMigrations(trx);
+  for (const [name, run] of Object.entries(migrations)) {
+    if (applied.includes(name) || !wanted.includes(name)) continue;
+    await run(trx);
+    await trx.insertInto('migrations').values({ name, at: timestamp() }).execute();
+  }
 }

@@ -1,18 +1,29 @@
+import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Settings } from '../settings.ts';
 import type { Db } from './db.ts';
 import { migrate } from './migrate.ts';
 import { openSqlite } from './sqlite.ts';
 
-export async function openDb({ databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>): Promise<Db> {
-  const db = databaseUrl
-    ? (await import('./postgres.ts')).openPostgres(databaseUrl)
-    : openSqlite(join(dataDir, 'cms.sqlite'));
+type Place = Pick<Settings, 'databaseUrl' | 'dataDir'>;
+
+export const sqliteFile = (dataDir: string) => join(dataDir, 'cms.sqlite');
+
+/** The database as it is, with no migration run. */
+export async function connectDb({ databaseUrl, dataDir }: Place): Promise<Db> {
+  await mkdir(dataDir, { recursive: true, mode: 0o700 });
+  return databaseUrl ? (await import('./postgres.ts')).openPostgres(databaseUrl) : openSqlite(sqliteFile(dataDir));
+}
+
+export async function openDb(place: Place): Promise<Db> {
+  const db = await connectDb(place);
   try {
-    await migrate(db);
+    await db.write(migrate);
     return db;
-  } catch (error) {
+  } catch (cause) {
     await db.close();
-    throw error;
+    throw new Error(`Cannot open the database at ${place.databaseUrl ? 'DATABASE_URL' : sqliteFile(place.dataDir)}`, {
+      cause,
+    });
   }
 }

@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import Cursor from 'pg-cursor';
 import { markEngine, type Db } from './db.ts';
 import { createWriteQueue } from './writeQueue.ts';
 
@@ -10,7 +11,7 @@ function connect(connectionString: string, max: number) {
   const pool = new pg.Pool({ connectionString, max, types, connectionTimeoutMillis: 10_000, keepAlive: true });
   // A lost connection fails its query and is replaced; unheard, its error event would end the process.
   pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
-  return markEngine(new Kysely({ dialect: new PostgresDialect({ pool }) }), 'postgres');
+  return markEngine(new Kysely({ dialect: new PostgresDialect({ pool, cursor: Cursor }) }), 'postgres');
 }
 
 export function openPostgres(url: string): Db {

@@ -1,3 +1,4 @@
+import { existsSync, writeFileSync } from 'node:fs';
 import { Kysely, SqliteDialect, type Compilable } from 'kysely';
 import { createWorkerPool } from '../workers/pool.ts';
 import type { Db, Queries } from './db.ts';
@@ -12,11 +13,13 @@ const over = (database: ReturnType<typeof connectSqlite>): Queries =>
 
 /** Opens a database file, or ":memory:". */
 export function openSqlite(file: string): Db {
+  const inMemory = file === ':memory:';
+  // SQLite would create it readable by everyone; its side files take this mode too.
+  if (!inMemory && !existsSync(file)) writeFileSync(file, '', { mode: 0o600, flag: 'a' });
   const connection = connectSqlite(file);
   for (const pragma of ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'temp_store = memory'])
     connection.pragma(pragma);
 
-  const inMemory = file === ':memory:';
   const writer = over(connection);
   const openReader = () => (inMemory ? writer : over(connectSqlite(file, { readonly: true })));
   const closeReader = async (reader: Queries) => (inMemory ? undefined : reader.destroy());
