@@ -1,2 +1,4 @@
 // Routes load lazily, so each module that registers a session part is also imported here.
 import './start';
+import '@/uploads/openedFiles';
+import '@/uploads/uploads';

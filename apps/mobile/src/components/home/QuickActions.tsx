@@ -8,6 +8,12 @@ import { Touchable } from '@/components/Touchable';
 import { useCanEdit, useSectionOfType, useSections } from '@/stores/manifest';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
+import { pickFiles } from '@/uploads/pickFiles';
+
+async function uploadPhotos() {
+  const picked = await pickFiles({ kind: 'photos', max: Infinity, title: 'Upload photos' });
+  if (picked.length > 0) router.navigate('/files');
+}
 
 /** The two things that owners open the app for. */
 export function QuickActions() {
@@ -27,12 +33,7 @@ export function QuickActions() {
         />
       )}
       {canUpload && (
-        <Action
-          label="Upload photos"
-          caption="Camera or library"
-          icon="camera-outline"
-          onPress={() => router.navigate('/files')}
-        />
+        <Action label="Upload photos" caption="Camera or library" icon="camera-outline" onPress={uploadPhotos} />
       )}
     </View>
   );

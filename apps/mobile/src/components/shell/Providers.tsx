@@ -2,9 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { dismissDialogs } from '@/components/dialogs';
 import { KitHost } from '@/components/KitHost';
-import { ScreenNotices } from '@/components/ScreenNotices';
+import { ScreenNotices, ScreenStatus } from '@/components/ScreenNotices';
 import { useStatusBanners } from '@/components/shell/useStatusBanners';
 import { dismissToast } from '@/components/toast';
+import { UploadTray } from '@/components/uploads/UploadTray';
 import { queryClient } from '@/services/queryClient';
 import { registerSessionPart } from '@/session/parts';
 
@@ -20,7 +21,9 @@ export function Providers({ children }: { children: ReactNode }) {
   return (
     <QueryClientProvider client={queryClient}>
       <KitHost>
-        <ScreenNotices value={banners}>{children}</ScreenNotices>
+        <ScreenNotices value={banners}>
+          <ScreenStatus value={<UploadTray />}>{children}</ScreenStatus>
+        </ScreenNotices>
       </KitHost>
     </QueryClientProvider>
   );

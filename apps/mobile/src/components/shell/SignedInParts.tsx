@@ -1,4 +1,10 @@
+import { UploadsHost } from '@/components/uploads/UploadsHost';
+
 /** What runs, or floats, over every signed-in screen. */
 export function SignedInParts() {
-  return <></>;
+  return (
+    <>
+      <UploadsHost />
+    </>
+  );
 }

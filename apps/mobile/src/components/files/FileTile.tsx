@@ -1,0 +1,108 @@
+import type { StoredFile } from '@cms/contract/files';
+import { View } from 'react-native';
+import { FilePicture } from '@/components/files/FilePicture';
+import { typeAndSize, uploadState } from '@/components/files/words';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { hairline } from '@/theme/surfaces';
+import { radius, space } from '@/theme/tokens';
+import { makeStyles } from '@/theme/usePalette';
+import { useUpload } from '@/uploads/uploads';
+
+export const TILE_WIDTH = 127;
+
+interface FileTileProps {
+  id: string;
+  /** Undefined while the file is in the upload queue. */
+  file: StoredFile | undefined;
+  /** True or false makes the tile a checkbox. */
+  selected?: boolean;
+  onPress: () => void;
+  onLongPress?: () => void;
+}
+
+export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileProps) {
+  const styles = useStyles();
+  const upload = useUpload(id);
+  const name = file?.name ?? upload?.name ?? '';
+  const refused = upload?.status === 'refused';
+  const caption = refused ? 'Not uploaded' : upload ? uploadState(upload, true) : file && typeAndSize(file);
+  const selecting = selected !== undefined;
+
+  return (
+    <Touchable
+      label={upload ? `${name}, ${refused ? 'not uploaded' : 'uploading'}` : name}
+      role={selecting ? 'checkbox' : 'button'}
+      aria-checked={selected}
+      feedback="dim"
+      onPress={onPress}
+      onLongPress={onLongPress}
+    >
+      <View style={styles.square}>
+        <FilePicture id={id} file={file} upload={upload} width={TILE_WIDTH} style={styles.picture} />
+        <View style={[styles.edge, selected && styles.selectedEdge]} />
+        {selecting && (
+          <View style={[styles.tick, selected && styles.ticked]}>
+            {selected && <Icon name="checkmark" size={16} tone="onAccent" />}
+          </View>
+        )}
+        {file?.publicUrl ? (
+          <View style={styles.live}>
+            <View style={styles.dot} />
+            <Text variant="caption" weight="600" tone="text">
+              Live
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <Text weight="500" numberOfLines={1} ellipsizeMode="middle">
+        {name}
+      </Text>
+      <Text variant="mono" tone={refused ? 'danger' : 'faint'} numberOfLines={1} style={styles.caption}>
+        {caption}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  square: { aspectRatio: 1, marginBottom: space.sm },
+  picture: { flex: 1, borderRadius: radius.md },
+  edge: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: radius.md,
+    borderWidth: hairline,
+    borderColor: colors.edge,
+  },
+  selectedEdge: { borderWidth: 3, borderColor: colors.accent },
+  tick: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  live: {
+    position: 'absolute',
+    left: 6,
+    bottom: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.sm,
+    backgroundColor: colors.raised,
+  },
+  dot: { width: 6, height: 6, borderRadius: radius.full, backgroundColor: colors.success },
+  caption: { fontSize: 11 },
+}));

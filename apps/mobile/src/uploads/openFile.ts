@@ -1,0 +1,32 @@
+import type { StoredFile } from '@cms/contract/files';
+import { router } from 'expo-router';
+import { toast } from '@/components/toast';
+import { api } from '@/services/api';
+import { fileQuery, refreshFileLists } from '@/services/files';
+import { isUnreachable, messageOf } from '@/services/problem';
+import { queryClient } from '@/services/queryClient';
+
+const SHEET_TIMEOUT_MS = 60_000;
+
+// Thousands of ids do not fit in an address. After a reload, the viewer shows the one file.
+let siblings: readonly string[] = [];
+
+export const siblingsOf = (fileId: string): readonly string[] => (siblings.includes(fileId) ? siblings : [fileId]);
+
+/** Opens the viewer, where a swipe leads to the next of `siblingIds`. */
+export function openFile(fileId: string, siblingIds: readonly string[] = []): void {
+  siblings = siblingIds;
+  router.push(`/file/${fileId}`);
+}
+
+/** Has the server make a PDF of the record, and opens it. It tells the user itself when that fails. */
+export async function openRecordSheet(recordId: string): Promise<void> {
+  try {
+    const { data } = await api.post<StoredFile>(`/records/${recordId}/sheet`, undefined, { timeout: SHEET_TIMEOUT_MS });
+    queryClient.setQueryData(fileQuery(data.id).queryKey, data);
+    refreshFileLists();
+    openFile(data.id);
+  } catch (error) {
+    toast(isUnreachable(error) ? 'Connect to make the PDF' : messageOf(error), { tone: 'error' });
+  }
+}
