@@ -1,0 +1,48 @@
+import { recordName, type Section } from '@cms/contract/sections';
+import { valueAt } from '@cms/contract/values';
+import { Card } from '@/components/Card';
+import { FieldValue } from '@/components/fields/FieldValue';
+import { QueryState } from '@/components/QueryState';
+import { RecordMenu } from '@/components/records/RecordMenu';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { Text } from '@/components/Text';
+import { formatDateTime } from '@/lib/format';
+import { sectionHref } from '@/lib/sectionHref';
+import { useRecord } from '@/services/records';
+import { space } from '@/theme/tokens';
+
+export function RecordView({ section, recordId }: { section: Section; recordId: string }) {
+  const query = useRecord(section.id, recordId);
+  const name = query.data && recordName(section, query.data.values);
+  return (
+    <ScrollScreen
+      title={name ?? 'Record'}
+      subtitle={`${section.label} · Read only`}
+      back={sectionHref(section)}
+      onRefresh={query.refetch}
+      actions={name !== undefined && <RecordMenu {...{ section, recordId, name }} />}
+      gap={space.md}
+    >
+      <QueryState query={query}>
+        {({ values, related, updatedAt, updatedByName }) => (
+          <>
+            <Card divided>
+              {section.schema.map((field) => (
+                <FieldValue
+                  key={field.key}
+                  field={field}
+                  value={valueAt(values, field.key)}
+                  relatedName={related?.[field.key]}
+                />
+              ))}
+            </Card>
+            <Text variant="caption">
+              Last changed {formatDateTime(updatedAt)}
+              {updatedByName ? ` by ${updatedByName}` : ''}
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </ScrollScreen>
+  );
+}
