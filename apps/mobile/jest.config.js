@@ -1,7 +1,16 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship only as ES modules, so Babel must see them.
-const untranspiled = ['gifted-charts-core', 'idb'];
+const untranspiled = [
+  '@gorhom',
+  'gifted-charts-core',
+  'htmlparser2',
+  'entities',
+  'domhandler',
+  'domutils',
+  'domelementtype',
+  'dom-serializer',
+];
 const [skipPackages, ...otherSkips] = transformIgnorePatterns;
 
 const project = (platform) => ({
@@ -9,7 +18,11 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@test/(.*)$': '<rootDir>/test/$1',
+  },
   transformIgnorePatterns: [skipPackages.replace('(?!(', `(?!(${untranspiled.join('|')}|`), ...otherSkips],
 });
 

@@ -1,3 +1,4 @@
+import '@/lib/withoutEval';
 import '@/session/features';
 
 export { AppRoot as default } from '@/components/shell/AppRoot';

@@ -1,4 +1,5 @@
 import { ctx as routes } from 'expo-router/_ctx';
+import { preloadEditorPage } from '@/editor/pageSource';
 import { isOnline, onReconnect } from '@/stores/connection';
 import { queryClient } from '@/services/queryClient';
 
@@ -24,6 +25,7 @@ export function prefetchScreens(): () => void {
     if (queryClient.isFetching() > 0) return after(BUSY_WAIT_MS);
     const route = waiting.shift();
     if (route === undefined) return;
+    if (!isEveryday(route)) preloadEditorPage();
     try {
       await routes(route);
     } catch {

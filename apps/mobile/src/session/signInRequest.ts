@@ -12,6 +12,10 @@ import { startSession } from './start';
 import { requestTokens } from './tokens';
 
 const NOT_COMPLETED = 'Sign-in did not finish. Try again';
+const refusals: Record<string, string | undefined> = {
+  access_denied: messages.accountInactive,
+  unauthorized_client: 'Provider staff sign in on the web panel',
+};
 
 export const discovery = { authorizationEndpoint: `${serverUrl}/auth/authorize` };
 
@@ -34,8 +38,8 @@ export async function prepareSignIn(redirectUri: string) {
 export async function finishSignIn(pending: PendingSignIn, answer: Record<string, string | undefined>): Promise<void> {
   const answersOurRequest = answer.state === pending.state;
   if (!answersOurRequest || !answer.code) {
-    const inactive = answersOurRequest && answer.error === 'access_denied';
-    return useSession.setState({ notice: inactive ? messages.accountInactive : NOT_COMPLETED });
+    const reason = answersOurRequest ? refusals[answer.error ?? ''] : undefined;
+    return useSession.setState({ notice: reason ?? NOT_COMPLETED });
   }
   const tokens = await requestTokens({
     grant_type: 'authorization_code',

@@ -8,7 +8,7 @@ export function useAfterSignIn(admitted: boolean): void {
   useEffect(() => {
     if (!admitted) return;
     const { returnTo, askConsent } = useArrival.getState();
-    if (returning) return router.replace(returnTo as Href);
+    if (returning) return router.dismissTo(returnTo as Href);
     useArrival.setState(useArrival.getInitialState());
     if (askConsent) router.push('/consent');
   }, [admitted, returning]);

@@ -1,0 +1,19 @@
+import type { ActivityAction, ActivityEntry } from '@cms/contract/activity';
+
+const actionWords: Record<ActivityAction, string> = {
+  create: 'Created',
+  update: 'Changed',
+  delete: 'Deleted',
+  login: 'Signed in',
+  permission_change: 'Changed permissions',
+  mailbox_change: 'Changed a mailbox',
+};
+
+/** What happened, in a line. */
+export function activityTitle({ action, subject }: Pick<ActivityEntry, 'action' | 'subject'>): string {
+  // A newer server may log actions that this build has no word for.
+  const words = actionWords[action] ?? 'Changed';
+  if (!subject) return words;
+  if (action === 'permission_change') return subject;
+  return action === 'mailbox_change' ? `${words}: ${subject}` : `${words} “${subject}”`;
+}
