@@ -75,12 +75,13 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
     opacity: Math.min(Math.max((scrollY.get() - travel + space.md) / space.md, 0), 1) * Number(scrollY.get() > 0),
   }));
   const riding = useAnimatedStyle(() => ({ transform: [{ translateY: Math.max(travel - scrollY.get(), 0) }] }));
-  const barHeight = insets.top + layout.bar;
+  const aboveBar = Math.max(insets.top, space.xs);
+  const barHeight = aboveBar + layout.bar;
   const leave = () => (typeof back === 'function' ? back() : goBack(typeof back === 'boolean' ? undefined : back));
 
   return (
     <View style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-      <View style={[styles.bar, { height: barHeight, paddingTop: insets.top }]}>
+      <View style={[styles.bar, { height: barHeight, paddingTop: aboveBar }]}>
         <Animated.View style={[styles.raised, raised]} />
         <View style={[styles.barColumn, column]}>
           {back !== false && <IconButton label="Back" icon="chevron-back" onPress={leave} />}

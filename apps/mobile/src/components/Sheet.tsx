@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, Platform, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InsideSheet } from '@/components/BareInput';
 import { IconButton } from '@/components/IconButton';
@@ -60,6 +60,7 @@ function SheetPanel({ open, inFront, onClose, title, footer, tall, children }: S
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const sheet = useRef<BottomSheet>(null);
+  const [arrived, setArrived] = useState(false);
 
   useEffect(() => {
     if (open) return;
@@ -87,6 +88,7 @@ function SheetPanel({ open, inFront, onClose, title, footer, tall, children }: S
           animationConfigs={easeOut.large}
           handleComponent={SheetHeading}
           backgroundComponent={null}
+          onChange={() => setArrived(true)}
           onClose={open ? onClose : undefined}
           style={[styles.panel, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}
         >
@@ -98,6 +100,8 @@ function SheetPanel({ open, inFront, onClose, title, footer, tall, children }: S
           </BottomSheetScrollView>
         </BottomSheet>
       </Heading>
+      {/* A click on a moving sheet would begin on one item and end on another, and a double click would close it. */}
+      {Platform.OS === 'web' && !arrived && <View style={StyleSheet.absoluteFill} />}
     </Layer>
   );
 }
