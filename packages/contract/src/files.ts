@@ -10,7 +10,7 @@ export const imageWidths = [200, 400, 800, 1200, 1600, 2560] as const;
 export const fileLimits = {
   nameCharacters: 200,
   altCharacters: 500,
-  megapixels: { jpeg: 200, png: 100, heic: 50 },
+  megapixels: { jpeg: 200, progressiveJpeg: 50, png: 100, interlacedPng: 25, heic: 50 },
   largestPage: 200,
 } as const;
 
@@ -62,9 +62,9 @@ export const fileSchema = z.object({
   origin: z.enum(['upload', 'generated']),
   alt: z.string(),
   focalPoint: focalPointSchema.nullable(),
-  /** A blurred placeholder in base64. It is made just after the upload's reply. */
+  /** A blurred placeholder in base64. */
   thumbhash: z.string().nullable(),
-  /** False once it is known that a PDF's first page cannot be drawn, as when it has a password. */
+  /** False if a PDF's first page cannot be drawn, as when it has a password. */
   hasThumbnail: z.boolean(),
   inUse: z.boolean(),
   /** Null unless a live item uses the file. */
@@ -86,6 +86,8 @@ export type FileVersion = z.infer<typeof fileVersionSchema>;
 export const uploadQuerySchema = z.object({
   /** Chosen by the caller. Sending it again answers the file that is already there. */
   id: z.guid('Use a UUID').toLowerCase().optional(),
+  /** Takes the place of the part's file name, which some platforms escape. */
+  name: z.string().optional(),
   /** The section that the file is uploaded for. */
   section: z.string().toLowerCase().optional(),
 });
@@ -114,9 +116,11 @@ export const mediaQuerySchema = z.object({
 });
 export type MediaQuery = z.infer<typeof mediaQuerySchema>;
 
+export const versionNumberSchema = z.coerce.number().int().min(1).max(1_000_000);
+
 export const fileBytesQuerySchema = mediaQuerySchema.extend({
   /** An earlier version. */
-  version: z.coerce.number().int().min(1).max(1_000_000).optional(),
+  version: versionNumberSchema.optional(),
   /** Also answers a file that is in the trash. */
   trash: z.stringbool().optional(),
 });
@@ -127,7 +131,7 @@ export const fileNameSchema = requiredTextSchema(fileLimits.nameCharacters).refi
 );
 export const altTextSchema = optionalTextSchema(fileLimits.altCharacters);
 
-/** Omitted keys are kept. A name gets the ending of the file's type if it lacks it. */
+/** Omitted keys are kept. */
 export const updateFileSchema = z.object({
   name: fileNameSchema.optional(),
   alt: altTextSchema.optional(),

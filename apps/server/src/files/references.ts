@@ -1,6 +1,7 @@
 import { listOf, type Queries } from '../db/db.ts';
 import { invalid } from '../http/refusal.ts';
-import { readableSections, isProvider, type Member } from '../projects/member.ts';
+import type { Member } from '../projects/member.ts';
+import { isVisible, sightOf } from './access.ts';
 
 export interface FileUse {
   fileId: string;
@@ -12,45 +13,22 @@ export interface FileUse {
 /** Refuses files that the member may not put into this section, and takes the others out of the trash. */
 export async function claimFiles(trx: Queries, member: Member, sectionId: string, uses: FileUse[]): Promise<void> {
   if (uses.length === 0) return;
-  const readable = readableSections(member);
   const ids = uses.map((use) => use.fileId);
   const rows = await trx
     .selectFrom('files')
-    .select(['id', 'sectionId', 'mime', 'uploadedBy'])
-    .select((eb) =>
-      eb
-        .selectFrom('fileReferences')
-        .select('fileId')
-        .whereRef('fileId', '=', 'files.id')
-        .where('pendingOf', 'in', ['', member.user.id])
-        .where(
-          'fileReferences.sectionId',
-          'in',
-          listOf(
-            trx,
-            readable.map(({ id }) => id),
-          ),
-        )
-        .limit(1)
-        .as('seenInRecord'),
-    )
-    .where('projectId', '=', member.project.id)
+    .select(['id', 'sectionId', 'kind'])
     .where('id', 'in', listOf(trx, ids))
+    .where('projectId', '=', member.project.id)
+    .where(isVisible(trx, sightOf(member)))
     .execute();
   const files = new Map(rows.map((row) => [row.id, row]));
-  const seesLibrary = isProvider(member) || readable.some(({ type }) => type === 'files');
 
   for (const { fileId, key, mustBePhoto } of uses) {
     const file = files.get(fileId);
-    const visible =
-      file &&
-      (file.sectionId
-        ? readable.some(({ id }) => id === file.sectionId)
-        : seesLibrary || file.seenInRecord || file.uploadedBy === member.user.id);
-    if (!file || !visible) throw invalid({ [key]: 'This file does not exist, or has not finished uploading' });
+    if (!file) throw invalid({ [key]: 'This file does not exist, or has not finished uploading' });
     if (file.sectionId && file.sectionId !== sectionId)
       throw invalid({ [key]: 'This file belongs to another section and cannot be used here' });
-    if (mustBePhoto && !file.mime.startsWith('image/')) throw invalid({ [key]: 'Choose a photo, not a document' });
+    if (mustBePhoto && file.kind !== 'photo') throw invalid({ [key]: 'Choose a photo, not a document' });
   }
   await reviveFiles(trx, member.project.id, ids);
 }

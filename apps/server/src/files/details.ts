@@ -1,0 +1,39 @@
+import type { FileUsage, UpdateFile } from '@cms/contract/files';
+import { timestamp, type Queries } from '../db/db.ts';
+import { invalid, Refusal } from '../http/refusal.ts';
+import type { Member } from '../projects/member.ts';
+import { storedName } from './names.ts';
+import { changeFile } from './store.ts';
+import { requireFile } from './stored.ts';
+import { usageOf } from './usage.ts';
+
+const NAMED_USES = 3;
+
+export async function describeFile(trx: Queries, member: Member, id: string, { name, alt, focalPoint }: UpdateFile) {
+  const file = await requireFile(trx, member, id, 'edit');
+  if (focalPoint && file.kind !== 'photo') throw invalid({ focalPoint: 'Only a photo has a focal point' });
+  await changeFile(trx, member, file, {
+    ...(name !== undefined && { name: storedName(name, file.mime) }),
+    ...(alt !== undefined && { alt }),
+    ...(focalPoint !== undefined && { focalPoint: focalPoint && JSON.stringify(focalPoint) }),
+  });
+}
+
+function inUse(usage: FileUsage): Refusal {
+  const named = usage.items.slice(0, NAMED_USES).map(({ title }) => `“${title}”`);
+  const others = usage.total + usage.hidden - named.length;
+  const rest =
+    others > 0 ? [`${others} ${named.length > 0 ? 'more' : 'other'} ${others === 1 ? 'item' : 'items'}`] : [];
+  const places = new Intl.ListFormat('en-GB').format([...named, ...rest]);
+  return new Refusal(409, 'file_in_use', `This file is used in ${places}. Remove it there first`, { usage });
+}
+
+export async function trashFile(trx: Queries, member: Member, id: string): Promise<void> {
+  const file = await requireFile(trx, member, id, 'edit');
+  if (file.inUse) throw inUse(await usageOf(trx, member, file));
+  await changeFile(trx, member, file, { deletedAt: timestamp() });
+}
+
+export async function restoreFile(trx: Queries, member: Member, id: string): Promise<void> {
+  await changeFile(trx, member, await requireFile(trx, member, id, 'edit', { orInTrash: true }), { deletedAt: null });
+}

@@ -1,0 +1,71 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { mkdir, rm, unlink } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { fileMessages } from '@cms/contract/files';
+import { limits } from '@cms/contract/limits';
+import type { Queries } from '../db/db.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import type { Settings } from '../settings.ts';
+import { SIGNATURE_BYTES, type Received } from './formats/prepare.ts';
+import { isReferred } from './keys.ts';
+
+/** A file on its way in. It is named after its storage key, so it tells the sweep what a killed process left in the store. */
+export interface Stage {
+  key: string;
+  path: string;
+  /** Moves the file into storage, then runs `write`, which may refer to the key. */
+  commit<Result>(sizeBytes: number, write: (trx: Queries) => Promise<Result>): Promise<Result>;
+}
+
+export const stagingFolder = (settings: Settings) => join(settings.dataDir, 'incoming');
+export const tooLarge = () => new Refusal(413, 'too_large', fileMessages.tooLarge);
+
+export async function discardUnlessReferred({ db, storage }: Services, key: string): Promise<void> {
+  if (!(await isReferred(db.read, key))) await storage.remove(key);
+}
+
+/** Whatever `work` does not commit is removed. */
+export async function withStage<Result>(services: Services, work: (stage: Stage) => Promise<Result>): Promise<Result> {
+  const folder = stagingFolder(services.settings);
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const key = randomUUID();
+  const path = join(folder, key);
+  let mayBeStored = false;
+
+  const commit: Stage['commit'] = async (sizeBytes, write) => {
+    mayBeStored = true;
+    await services.storage.putFile(key, path, sizeBytes);
+    return services.db.write(write);
+  };
+  async function cleanUp() {
+    if (!mayBeStored) return rm(path, { force: true });
+    await discardUnlessReferred(services, key);
+    await unlink(path);
+  }
+  // If the store or the database is away, the staged file stays for the sweep.
+  return work({ key, path, commit }).finally(() => cleanUp().catch(() => undefined));
+}
+
+/** Streams to the stage's file. */
+export async function fillStage({ path }: Stage, source: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<Received> {
+  const hash = createHash('sha256');
+  let head = Buffer.alloc(0);
+  let sizeBytes = 0;
+  async function* measured() {
+    for await (const chunk of source) {
+      sizeBytes += chunk.length;
+      if (sizeBytes > limits.fileBytes) throw tooLarge();
+      if (head.length < SIGNATURE_BYTES) head = Buffer.concat([head, chunk.subarray(0, SIGNATURE_BYTES - head.length)]);
+      hash.update(chunk);
+      yield chunk;
+    }
+  }
+  const file = createWriteStream(path, { mode: 0o600, highWaterMark: 1024 * 1024 });
+  // A failed pipeline does not wait for the file, which may then appear after it was removed.
+  const closed = new Promise<void>((resolve) => file.once('close', resolve));
+  await pipeline(measured, file).finally(() => closed);
+  return { sizeBytes, head, digest: hash.digest('base64url') };
+}
