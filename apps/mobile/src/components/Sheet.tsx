@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { createContext, use, useEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InsideSheet } from '@/components/BareInput';
@@ -32,6 +32,7 @@ const TALL = ['85%'];
 /** Its content mounts afresh at each opening, under the providers of the root layout only. */
 export function Sheet(props: SheetProps) {
   const { open } = props;
+  const id = useId();
   // While it slides away, the sheet goes on showing what it last held.
   const [shown, setShown] = useState(open ? props : null);
   const [opening, setOpening] = useState({ open, count: 0 });
@@ -47,8 +48,9 @@ export function Sheet(props: SheetProps) {
   const inFront = useFrontLayer('sheet', open);
   if (!shown) return null;
   return (
-    <Portal key={opening.count}>
-      <SheetPanel {...shown} open={open} inFront={inFront} />
+    <Portal>
+      {/* The portals' contents are siblings: without a key, a new sheet would inherit the state of one that left. */}
+      <SheetPanel key={`${id}:${opening.count}`} {...shown} open={open} inFront={inFront} />
     </Portal>
   );
 }
