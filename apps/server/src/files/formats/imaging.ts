@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
-import type Sharp from 'sharp';
+import type { default as openImage, Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
 const PLACEHOLDER_EDGE = 32;
 
-let loading: Promise<typeof Sharp> | undefined;
+let loading: Promise<typeof openImage> | undefined;
 
-export function loadSharp(): Promise<typeof Sharp> {
+export function loadSharp(): Promise<typeof openImage> {
   return (loading ??= import('sharp').then(({ default: sharp }) => {
     sharp.cache(false);
     sharp.concurrency(1);
@@ -28,7 +28,7 @@ export const lanes: Record<'quick' | 'slow' | 'wholeFrame', Lane> = {
   wholeFrame: (work) => wholeFrameWork(() => lanes.slow(work)),
 };
 
-export async function placeholderOf(image: Sharp.Sharp): Promise<string> {
+export async function placeholderOf(image: Sharp): Promise<string> {
   const { data, info } = await image
     .resize(PLACEHOLDER_EDGE, PLACEHOLDER_EDGE, { fit: 'inside', kernel: 'linear' })
     .toColourspace('srgb')

@@ -1,0 +1,84 @@
+import { createHash } from 'node:crypto';
+import type { StoredFile } from '@cms/contract/files';
+import pLimit from 'p-limit';
+import { listOf, timestamp, type Queries } from '../db/db.ts';
+import { placementIn } from '../files/access.ts';
+import { addFile } from '../files/add.ts';
+import { fillStage, withStage } from '../files/staging.ts';
+import { currentFiles, describedFiles, presentFile, type FileRow } from '../files/stored.ts';
+import { variantBytes, variantOf } from '../files/variants.ts';
+import { assetPath } from '../http/assets.ts';
+import type { Member } from '../projects/member.ts';
+import { fileUses } from '../records/derived.ts';
+import { requireRecord } from '../records/stored.ts';
+import type { Services } from '../services.ts';
+import { createWorkerPool } from '../workers/pool.ts';
+import { outlineOf, type Outline } from './outline.ts';
+import type { Photos } from './paper.ts';
+import type * as sheetTasks from './sheet.worker.ts';
+
+const PATIENCE_MS = 60_000;
+
+const inter = (style: string) => assetPath(`node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
+const fonts = {
+  regular: inter('400Regular'),
+  italic: inter('400Regular_Italic'),
+  bold: inter('700Bold'),
+  boldItalic: inter('700Bold_Italic'),
+};
+
+const printer = createWorkerPool<typeof sheetTasks>(new URL('./sheet.worker.ts', import.meta.url), { threads: 1 });
+const oneAtATime = pLimit(1);
+
+async function draw(services: Services, outline: Outline, files: FileRow[]): Promise<Buffer> {
+  // Smaller photos keep a sheet with very many under the cap on files.
+  const askedWidth = files.length <= 20 ? 1200 : files.length <= 80 ? 800 : 400;
+  const photos: Photos = new Map();
+  for (const file of files) {
+    if (file.width === null || file.height === null) continue;
+    const jpeg = await variantBytes(services, file, variantOf(file, askedWidth, 'jpeg'));
+    photos.set(file.id, {
+      address: `data:image/jpeg;base64,${jpeg.toString('base64')}`,
+      width: file.width,
+      height: file.height,
+    });
+  }
+  return Buffer.from(await printer.run('drawSheet', { outline, photos, fonts }, AbortSignal.timeout(PATIENCE_MS)));
+}
+
+/** A PDF of a record that the member may read. While it would come out the same, the earlier one is answered. */
+export async function makeSheet(services: Services, member: Member, recordId: string): Promise<StoredFile> {
+  const { read } = services.db;
+  const { section, record } = await requireRecord(read, member, recordId, 'read');
+  const ids = fileUses(section, record.values).map((use) => use.fileId);
+  const files = await currentFiles(read)
+    .selectAll(['files', 'fileVersions'])
+    .where('id', 'in', listOf(read, ids))
+    .where('projectId', '=', member.project.id)
+    .where((eb) => eb('sectionId', 'is', null).or('sectionId', '=', section.id))
+    .orderBy('id')
+    .execute();
+
+  const fileNames = new Map(files.map(({ id, name }) => [id, name]));
+  const outline = outlineOf(record.values, { project: member.project, section, fileNames });
+  const photoKeys = files.filter(({ kind }) => kind === 'photo').map((file) => file.storageKey);
+  const digest = createHash('sha256')
+    .update(JSON.stringify([record.id, outline, photoKeys]))
+    .digest('base64url');
+  const findEarlier = (queries: Queries) =>
+    describedFiles(queries, timestamp())
+      .where('digest', '=', digest)
+      .where('madeFor', '=', section.id)
+      .where('origin', '=', 'generated')
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst();
+  const earlier = await findEarlier(read);
+  if (earlier) return presentFile(services.settings, member, earlier);
+
+  const bytes = await oneAtATime(() => draw(services, outline, files));
+  return withStage(services, async (stage) => {
+    const received = await fillStage(stage, [bytes]);
+    const sheet = { ...received, ...placementIn(section), digest, name: `${outline.title}.pdf` };
+    return (await addFile(services, member, stage, { ...sheet, origin: 'generated' }, findEarlier)).file;
+  });
+}
