@@ -1,0 +1,74 @@
+import type { ManifestSection } from '@cms/contract/manifest';
+import { recordName } from '@cms/contract/sections';
+import { BottomBar } from '@/components/BottomBar';
+import { Button } from '@/components/Button';
+import { EditingNotices } from '@/components/editing/EditingNotices';
+import { SaveStatus } from '@/components/editing/SaveStatus';
+import { RichTextToolbar } from '@/components/editor/RichTextToolbar';
+import { FormField } from '@/components/fields/FormField';
+import { goBack } from '@/components/goBack';
+import { QueryState } from '@/components/QueryState';
+import { RecordMenu } from '@/components/records/RecordMenu';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { useRecordEditing } from '@/editing/useRecordEditing';
+import { sectionHref } from '@/lib/sectionHref';
+import { space } from '@/theme/tokens';
+
+export interface RecordFormProps {
+  section: ManifestSection;
+  recordId: string;
+  isNew: boolean;
+}
+
+export function RecordForm({ section, recordId, isNew }: RecordFormProps) {
+  const editing = useRecordEditing({ section, recordId, isNew });
+  const { record, form } = editing;
+  const name = record && recordName(section, record.values);
+  const list = sectionHref(section);
+
+  const save = async () => {
+    const created = (await editing.save()) && !record;
+    if (created) goBack(list);
+  };
+
+  return (
+    <ScrollScreen
+      title={name ?? (isNew ? 'New record' : 'Record')}
+      subtitle={section.label}
+      back={list}
+      actions={name !== undefined && <RecordMenu {...{ section, recordId, name }} />}
+      gap={space.lg}
+      footer={
+        editing.opening.data !== undefined && (
+          <BottomBar
+            above={
+              <>
+                <RichTextToolbar />
+                <SaveStatus editing={editing} />
+              </>
+            }
+          >
+            {editing.unsaved && <Button variant="secondary" label="Discard" onPress={editing.discard} />}
+            <Button grow label="Save" busy={editing.busy === 'save'} onPress={save} />
+          </BottomBar>
+        )
+      }
+    >
+      <QueryState query={editing.opening}>
+        <EditingNotices editing={editing} />
+        {section.schema.map((field) => (
+          <FormField key={field.key} control={form.control} {...{ field, section, recordId, record }} />
+        ))}
+        {record && (
+          <Button
+            variant="danger"
+            icon="trash-outline"
+            label="Delete"
+            onPress={editing.remove}
+            style={{ marginTop: space.lg }}
+          />
+        )}
+      </QueryState>
+    </ScrollScreen>
+  );
+}
