@@ -1,4 +1,5 @@
 // Routes load lazily, so each module that registers a session part is also imported here.
 import './start';
+import '@/drafts/drafts';
 import '@/uploads/openedFiles';
 import '@/uploads/uploads';

@@ -2,6 +2,7 @@ import type { Project } from '@cms/contract/manifest';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { Linking, Platform } from 'react-native';
+import { ContinueWriting } from '@/components/editing/ContinueWriting';
 import { EmptyState } from '@/components/EmptyState';
 import { homeGroups } from '@/components/home/homeGroups';
 import { QuickActions } from '@/components/home/QuickActions';
@@ -37,6 +38,7 @@ export function HomeScreen({ project: { name, domain, siteUrl } }: { project: Pr
       }
     >
       <QuickActions />
+      <ContinueWriting />
       {groups.length > 0 ? (
         <TileGroups groups={groups} />
       ) : (

@@ -1,10 +1,10 @@
-import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { newsSection } from '@/components/home/homeGroups';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { newRecordHref } from '@/lib/newRecordHref';
 import { useCanEdit, useSectionOfType, useSections } from '@/stores/manifest';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
@@ -29,7 +29,7 @@ export function QuickActions() {
           caption="Tell your visitors"
           icon="create-outline"
           leading
-          onPress={() => router.push(`/content/${news.id}/${randomUUID()}?new=1`)}
+          onPress={() => router.push(newRecordHref(news))}
         />
       )}
       {canUpload && (

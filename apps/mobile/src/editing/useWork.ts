@@ -1,0 +1,57 @@
+import { valueAt, type Values } from '@cms/contract/values';
+import { useEffect, useState, useSyncExternalStore } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useUserId } from '@/stores/session';
+import { differences, sameEntry } from './differences';
+import { blankState, valuesOf, type EditState } from './editState';
+import { openWork, type Work } from './openWork';
+
+/** The form and the session hold the same values: whichever changes tells the other. */
+function mirror({ session }: Work, form: UseFormReturn<Values>): () => void {
+  const fill = (state: EditState) => {
+    for (const [key, value] of Object.entries(differences(form.getValues(), valuesOf(state)))) {
+      form.setValue(key, value);
+      form.clearErrors(key);
+    }
+  };
+  fill(session.store.getState());
+  const stopFilling = session.store.subscribe(fill);
+  const stopReading = form.subscribe({
+    formState: { values: true },
+    callback({ name, values }) {
+      const entered = name && valueAt(values, name);
+      if (name && !sameEntry(entered, valueAt(valuesOf(session.store.getState()), name)))
+        session.type({ [name]: entered });
+    },
+  });
+  return () => {
+    stopFilling();
+    stopReading();
+  };
+}
+
+/** Undefined until the device's drafts have been read. */
+export function useWork(sectionId: string, recordId: string, form: UseFormReturn<Values>): Work | undefined {
+  const userId = useUserId();
+  const [work, setWork] = useState<Work>();
+  useEffect(() => {
+    const closing = openWork(userId, sectionId, recordId).then((opened) => {
+      const stopMirror = mirror(opened, form);
+      setWork(opened);
+      return () => {
+        stopMirror();
+        opened.close();
+      };
+    });
+    return () => void closing.then((close) => close());
+  }, [userId, sectionId, recordId, form]);
+  return work;
+}
+
+const never = () => () => undefined;
+
+/** The selector must give the same thing for the same state. */
+export function useEditState<Part>(work: Work | undefined, select: (state: EditState) => Part): Part {
+  const store = work?.session.store;
+  return useSyncExternalStore(store?.subscribe ?? never, () => select(store?.getState() ?? blankState));
+}

@@ -1,0 +1,39 @@
+import type { Field } from '@cms/contract/fields';
+import { readHtml } from '@cms/contract/html/read';
+import { textOf } from '@cms/contract/html/walk';
+import { diffWordsWithSpace } from 'diff';
+
+export interface Passage {
+  kind: 'same' | 'added' | 'removed';
+  text: string;
+}
+
+/** Past this many edits, two texts have little in common and comparing them would freeze the screen. */
+const MAX_EDITS = 1500;
+const CONTEXT_CHARACTERS = 60;
+
+export const wordsOf = (field: Field, text: string): string =>
+  field.type === 'richtext' ? textOf(readHtml(text).blocks, '\n') : text;
+
+function shorten(text: string, isFirst: boolean, isLast: boolean): string {
+  if (text.length <= 3 * CONTEXT_CHARACTERS) return text;
+  const head = isFirst ? '' : text.slice(0, CONTEXT_CHARACTERS).replace(/\s\S*$/, ' ');
+  const tail = isLast ? '' : text.slice(-CONTEXT_CHARACTERS).replace(/^\S*\s/, ' ');
+  return `${head}…${tail}`;
+}
+
+/** What was added and removed, with a little of what stands around it. Empty when the words are the same. */
+export function wordChanges(before: string, after: string): Passage[] {
+  if (before === after) return [];
+  const parts = diffWordsWithSpace(before, after, { maxEditLength: MAX_EDITS }) ?? [
+    { value: before, removed: true, added: false },
+    { value: after, removed: false, added: true },
+  ];
+  return parts
+    .filter(({ value }) => value !== '')
+    .map(({ value, added, removed }, index, { length }) =>
+      added || removed
+        ? { kind: added ? 'added' : 'removed', text: value }
+        : { kind: 'same', text: shorten(value, index === 0, index === length - 1) },
+    );
+}

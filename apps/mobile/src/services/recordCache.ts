@@ -1,0 +1,65 @@
+import type { Page } from '@cms/contract/paging';
+import type { StoredRecord } from '@cms/contract/records';
+import type { InfiniteData, QueryKey } from '@tanstack/react-query';
+import type { OpenRecord } from '@/editing/recordServer';
+import { currentManifest } from '@/stores/manifest';
+import { queryClient } from './queryClient';
+import { recordKeys, type ListParams } from './records';
+
+type Pages = InfiniteData<Page<StoredRecord>>;
+
+/** Changes what the lists show now. Only the server knows the right order and filters, so they are also read again. */
+export function editLists(
+  queryKey: QueryKey,
+  edit: (items: StoredRecord[], list: { params: ListParams; isFirst: boolean; isLast: boolean }) => StoredRecord[],
+): void {
+  for (const [key, data] of queryClient.getQueriesData<Pages>({ queryKey })) {
+    if (!data) continue;
+    const params = (key[3] ?? {}) as ListParams;
+    let added = 0;
+    const pages = data.pages.map((page, index) => {
+      const items = edit(page.items, { params, isFirst: index === 0, isLast: index === data.pages.length - 1 });
+      added += items.length - page.items.length;
+      return { ...page, items };
+    });
+    queryClient.setQueryData(key, { ...data, pages: pages.map((page) => ({ ...page, total: page.total + added })) });
+  }
+}
+
+/** Other sections' rows can name this record, and Files says where each file is used. */
+function readAgain(sectionId: string, id: string) {
+  const own = JSON.stringify(recordKeys.one(sectionId, id));
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey }) =>
+      ['records', 'activity'].includes(String(queryKey[0])) && JSON.stringify(queryKey) !== own,
+  });
+}
+
+export const cachedRecord = (sectionId: string, id: string) =>
+  queryClient.getQueryData<OpenRecord>(recordKeys.one(sectionId, id));
+
+/** An answer that was asked for before a write must not land after it. */
+export function holdRecord(sectionId: string, id: string): Promise<void> {
+  return queryClient.cancelQueries({ queryKey: recordKeys.one(sectionId, id) });
+}
+
+export function showRecord(record: OpenRecord, { isNew = false } = {}): void {
+  const { sectionId, id } = record;
+  const { pending: _, ...row } = record;
+  const goesLast = currentManifest()?.sections.find((section) => section.id === sectionId)?.content?.ordered;
+  void holdRecord(sectionId, id);
+  queryClient.setQueryData(recordKeys.one(sectionId, id), record);
+  editLists(recordKeys.trash(sectionId), (items) => items.filter((item) => item.id !== id));
+  editLists(recordKeys.lists(sectionId), (items, { params, isFirst, isLast }) => {
+    if (items.some((item) => item.id === id)) return items.map((item) => (item.id === id ? row : item));
+    if (!isNew || params.q || params.filter || !(goesLast ? isLast : isFirst)) return items;
+    return goesLast ? [...items, row] : [row, ...items];
+  });
+  readAgain(sectionId, id);
+}
+
+export function hideRecord(sectionId: string, id: string): void {
+  editLists(recordKeys.lists(sectionId), (items) => items.filter((item) => item.id !== id));
+  queryClient.removeQueries({ queryKey: recordKeys.one(sectionId, id) });
+  readAgain(sectionId, id);
+}
