@@ -65,3 +65,11 @@ export function storedName(name: string, format: Format): string {
   const room = fileLimits.nameCharacters - kept.length - 1;
   return `${[...stem].slice(0, room).join('') || (format === 'pdf' ? 'Document' : 'Photo')}.${kept}`;
 }
+
+/** File systems allow 255 bytes, and a character may take four. */
+const STEM_ON_DISK = 60;
+
+export function nameOnDisk(name: string): string {
+  const stem = withoutEnding(name);
+  return [...stem.replace(/[/\\:*?"<>|%#]|^\./g, '_')].slice(0, STEM_ON_DISK).join('') + name.slice(stem.length);
+}

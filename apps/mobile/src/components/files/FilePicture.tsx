@@ -15,6 +15,8 @@ export interface PictureProps {
   /** Left out, the picture is decoration. */
   label?: string;
   fit?: 'cover' | 'contain';
+  /** The caller shows the upload's state itself. */
+  unmarked?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,16 +26,13 @@ interface FilePictureProps extends PictureProps {
   upload: Upload | undefined;
   /** The server will not show it. */
   missing?: boolean;
-  /** The caller shows the upload's state itself. */
-  unmarked?: boolean;
 }
 
 const SHARPEST = 2.5;
 
 function iconFor({ file, upload, missing }: FilePictureProps): IconName | undefined {
   if (missing || upload?.status === 'cancelled') return 'alert-circle-outline';
-  if (upload) return upload.kind === 'pdf' ? 'document-text-outline' : 'image-outline';
-  return file && !isPhoto(file) ? 'document-text-outline' : undefined;
+  return upload?.kind === 'pdf' || (file && !isPhoto(file)) ? 'document-text-outline' : undefined;
 }
 
 function positionOf(file: StoredFile | undefined) {

@@ -1,0 +1,5 @@
+import { FilesScreen } from '@/components/files/FilesScreen';
+
+export default function Files() {
+  return <FilesScreen />;
+}

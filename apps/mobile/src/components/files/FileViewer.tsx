@@ -1,0 +1,139 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { ActionBar } from '@/components/files/ActionBar';
+import { PdfView } from '@/components/files/PdfView';
+import { PhotoPager } from '@/components/files/PhotoPager';
+import { Stage } from '@/components/files/Stage';
+import { useBusy } from '@/components/files/useBusy';
+import { useCanChangeContent } from '@/components/files/useFileRights';
+import { uploadState } from '@/components/files/words';
+import { IconButton } from '@/components/IconButton';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { useOnline } from '@/stores/connection';
+import { space } from '@/theme/tokens';
+import { restoreFiles } from '@/uploads/fileActions';
+import { printFile, shareFile, type OpenedFile } from '@/uploads/handOver';
+import { siblingsOf } from '@/uploads/openFile';
+import { retryUpload, type Upload } from '@/uploads/uploads';
+import { useOpenedFile } from '@/uploads/useOpenedFile';
+
+export function FileViewer({ fileId }: { fileId: string }) {
+  const [ids] = useState(() => siblingsOf(fileId));
+  const index = ids.indexOf(fileId);
+  const { file, upload, kind, opening } = useOpenedFile(fileId);
+  const opened = opening.data;
+  const canChange = useCanChangeContent(file);
+  const [passwords, setPasswords] = useState<Record<string, string>>({});
+  const [busy, run] = useBusy<'share' | 'print' | 'restore'>();
+  const password = passwords[fileId];
+  const name = file?.name ?? upload?.name ?? 'File';
+
+  const goTo = (next: number) => router.setParams({ fileId: ids[next] });
+  const handOver = (job: 'share' | 'print', work: (file: OpenedFile) => Promise<void>, failure: string) => () =>
+    opened && run(job, () => work({ ...opened, password }).catch(() => toast(failure, { tone: 'error' })));
+
+  function content() {
+    if (upload?.status === 'cancelled')
+      return <EmptyState icon="close-circle-outline" title="The upload was cancelled" />;
+    if (kind === 'photo') {
+      const size = file?.width && file.height ? { width: file.width, height: file.height } : undefined;
+      const photo = { label: file?.alt || name, size, uri: opened?.uri };
+      return (
+        <Stage>
+          {(stage) => (
+            <PhotoPager
+              ids={index < 0 ? [fileId] : ids}
+              index={Math.max(index, 0)}
+              onIndex={goTo}
+              {...{ stage, photo }}
+            />
+          )}
+        </Stage>
+      );
+    }
+    const onPassword = (typed: string) => setPasswords({ ...passwords, [fileId]: typed });
+    return (
+      <QueryState query={opening}>
+        {({ uri }) => <PdfView key={uri} uri={uri} password={password} onPassword={onPassword} />}
+      </QueryState>
+    );
+  }
+
+  return (
+    <Screen
+      wide
+      title={name}
+      pinned={upload && upload.status !== 'cancelled' && <UploadBanner upload={upload} />}
+      footer={
+        <ActionBar
+          actions={[
+            {
+              label: 'Share',
+              icon: 'share-outline',
+              disabled: !opened,
+              busy: busy === 'share',
+              onPress: handOver('share', shareFile, 'This file could not be shared'),
+            },
+            {
+              label: 'Print',
+              icon: 'print-outline',
+              disabled: !opened,
+              busy: busy === 'print',
+              onPress: handOver('print', printFile, 'This file could not be printed'),
+            },
+            kind === 'photo' &&
+              canChange && { label: 'Crop', icon: 'crop', onPress: () => router.push(`/file/${fileId}/crop`) },
+            file?.deletedAt
+              ? {
+                  label: 'Restore',
+                  icon: 'arrow-undo-outline',
+                  busy: busy === 'restore',
+                  onPress: () => run('restore', () => restoreFiles([file])),
+                }
+              : {
+                  label: 'Details',
+                  icon: 'information-circle-outline',
+                  disabled: !file,
+                  onPress: () => router.push(`/file/${fileId}/details`),
+                },
+          ]}
+        />
+      }
+    >
+      <View style={styles.content}>{content()}</View>
+      {index >= 0 && ids.length > 1 && (
+        <View style={styles.steps}>
+          <IconButton label="Previous" icon="chevron-back" disabled={index === 0} onPress={() => goTo(index - 1)} />
+          <Text variant="mono">{`${index + 1} of ${ids.length}`}</Text>
+          <IconButton
+            label="Next"
+            icon="chevron-forward"
+            disabled={index === ids.length - 1}
+            onPress={() => goTo(index + 1)}
+          />
+        </View>
+      )}
+    </Screen>
+  );
+}
+
+function UploadBanner({ upload }: { upload: Upload }) {
+  const message = uploadState(upload, useOnline());
+  const retry = { label: 'Retry', onPress: () => retryUpload(upload.id) };
+  return upload.status === 'refused' ? (
+    <Banner tone="danger" title="Not uploaded" message={message} action={retry} />
+  ) : (
+    <Banner tone="accent" icon="cloud-upload-outline" title="Only on this device so far" message={message} />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  steps: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xs },
+});

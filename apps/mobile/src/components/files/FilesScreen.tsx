@@ -1,0 +1,169 @@
+import { isPhoto, type FileFilter } from '@cms/contract/files';
+import { useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { FileFilters } from '@/components/files/FileFilters';
+import { FileTile, TILE_WIDTH } from '@/components/files/FileTile';
+import { gridItems, toggled, type GridItem } from '@/components/files/gridItems';
+import { SelectionBar } from '@/components/files/SelectionBar';
+import { InUseSheet } from '@/components/files/UsageList';
+import { IconButton } from '@/components/IconButton';
+import { ListScreen } from '@/components/ListScreen';
+import { QueryState } from '@/components/QueryState';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SearchField } from '@/components/SearchField';
+import { DropTarget } from '@/components/uploads/DropTarget';
+import { QueueProgress } from '@/components/uploads/QueueProgress';
+import { formatCount } from '@/lib/format';
+import { useFileList } from '@/services/files';
+import { useCanEdit, useSectionOfType, useSections } from '@/stores/manifest';
+import type { FileInUse } from '@/uploads/fileActions';
+import { openFile } from '@/uploads/openFile';
+import { pickFiles } from '@/uploads/pickFiles';
+import { isQueued, useUploads } from '@/uploads/uploads';
+
+const upload = () => void pickFiles({ kind: 'any', max: Infinity, title: 'Upload' });
+
+export function FilesScreen({ trash = false }: { trash?: boolean }) {
+  const section = useSectionOfType('files');
+  const canEdit = useCanEdit(section);
+  if (section && (canEdit || !trash))
+    return <FileGrid title={trash ? 'Trash' : section.label} {...{ trash, canEdit }} />;
+  return (
+    <ScrollScreen title={trash ? 'Trash' : 'Files'} back={trash}>
+      <EmptyState icon="key-outline" title="Not shared with you" message="Ask your administrator for access." />
+    </ScrollScreen>
+  );
+}
+
+/** The queued files that will land in the library: those for a record or a ticket never show here. */
+function useQueuedForLibrary(): string[] {
+  const sections = useSections();
+  const inLibrary = (sectionId: string | undefined) =>
+    !sectionId || sections.some(({ id, type }) => id === sectionId && (type === 'content' || type === 'files'));
+  return useUploads(
+    useShallow(({ all }) => all.filter((one) => isQueued(one) && inLibrary(one.sectionId)).map(({ id }) => id)),
+  );
+}
+
+function FileGrid({ title, trash, canEdit }: { title: string; trash: boolean; canEdit: boolean }) {
+  const [q, setQ] = useState('');
+  const [filter, setFilter] = useState<FileFilter[]>([]);
+  const [selection, setSelection] = useState<string[]>();
+  const [inUse, setInUse] = useState<FileInUse[]>([]);
+  const list = useFileList({ q, filter, trash });
+  const queued = useQueuedForLibrary();
+  const uploading = useUploads(({ all }) => all.some(isQueued));
+
+  const narrowed = q !== '' || filter.length > 0;
+  const items = gridItems(narrowed || trash ? [] : queued, list.data?.pages);
+  const selectable = items.flatMap(({ file }) => (file?.canEdit ? [file] : []));
+  const selectedIds = new Set(selection);
+  const selected = selectable.filter(({ id }) => selectedIds.has(id));
+  const selecting = canEdit && selection !== undefined;
+  const total = list.data?.pages[0]?.total;
+
+  function open({ id, file }: GridItem) {
+    const photos = items.filter((item) => item.file && isPhoto(item.file)).map((item) => item.id);
+    openFile(id, file ? photos : []);
+  }
+
+  function tile(item: GridItem) {
+    const { id, file } = item;
+    const maySelect = canEdit && file?.canEdit;
+    const toggle = () => setSelection((now = []) => toggled(now, id));
+    return selecting && maySelect ? (
+      <FileTile id={id} file={file} selected={selectedIds.has(id)} onPress={toggle} onLongPress={toggle} />
+    ) : (
+      <FileTile id={id} file={file} onPress={() => open(item)} onLongPress={maySelect ? toggle : undefined} />
+    );
+  }
+
+  function showAll() {
+    setQ('');
+    setFilter([]);
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={title}
+        subtitle={selecting ? `${selected.length} selected` : total === undefined ? ' ' : formatCount(total, 'file')}
+        back={trash && '/files'}
+        onRefresh={list.refetch}
+        actions={
+          canEdit && (
+            <>
+              <IconButton
+                label="Select"
+                icon="checkmark-circle-outline"
+                selected={selecting}
+                disabled={!selecting && selectable.length === 0}
+                onPress={() => setSelection(selecting ? undefined : [])}
+              />
+              {!trash && <Button pill label="Upload" icon="add" onPress={upload} />}
+            </>
+          )
+        }
+        pinned={
+          <>
+            <SearchField label="Search files" value={q} onSearch={setQ} />
+            {!trash && <FileFilters value={filter} onChange={setFilter} withTrash={canEdit} />}
+          </>
+        }
+        header={uploading && !trash && <QueueProgress />}
+        listKey={`${q} ${filter}`}
+        items={items}
+        keyOf={({ id }) => id}
+        renderItem={tile}
+        tileWidth={TILE_WIDTH}
+        paging={list}
+        empty={
+          <QueryState query={list}>
+            <NoFiles {...{ trash, canEdit }} onShowAll={narrowed ? showAll : undefined} />
+          </QueryState>
+        }
+        footer={
+          selecting && (
+            <SelectionBar
+              files={selected}
+              inTrash={trash}
+              onSelectAll={
+                selected.length < selectable.length ? () => setSelection(selectable.map(({ id }) => id)) : undefined
+              }
+              onClear={() => setSelection([])}
+              onDone={(refused) => {
+                setSelection(undefined);
+                setInUse(refused);
+              }}
+            />
+          )
+        }
+      />
+      <InUseSheet files={inUse} onClose={() => setInUse([])} />
+      {canEdit && !trash && <DropTarget />}
+    </>
+  );
+}
+
+function NoFiles({ trash, canEdit, onShowAll }: { trash: boolean; canEdit: boolean; onShowAll?: () => void }) {
+  if (onShowAll) {
+    return (
+      <EmptyState icon="search-outline" title="No file matches" action={{ label: 'Show all', onPress: onShowAll }} />
+    );
+  }
+  if (trash) {
+    return (
+      <EmptyState icon="trash-outline" title="The Trash is empty" message="Deleted files can be restored from here." />
+    );
+  }
+  return (
+    <EmptyState
+      icon="images-outline"
+      title="No files yet"
+      message="Photos and PDFs stay private until something on the website uses them."
+      action={canEdit ? { label: 'Add the first one', icon: 'add', onPress: upload } : undefined}
+    />
+  );
+}

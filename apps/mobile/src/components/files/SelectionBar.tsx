@@ -1,0 +1,37 @@
+import type { StoredFile } from '@cms/contract/files';
+import { ActionBar } from '@/components/files/ActionBar';
+import { useBusy } from '@/components/files/useBusy';
+import { deleteFiles, restoreFiles, type FileInUse } from '@/uploads/fileActions';
+
+interface SelectionBarProps {
+  files: StoredFile[];
+  inTrash: boolean;
+  /** Undefined when all are selected already. */
+  onSelectAll: (() => void) | undefined;
+  onClear: () => void;
+  onDone: (inUse: FileInUse[]) => void;
+}
+
+export function SelectionBar({ files, inTrash, onSelectAll, onClear, onDone }: SelectionBarProps) {
+  const [busy, run] = useBusy<'move'>();
+  const count = files.length > 0 ? ` ${files.length}` : '';
+  const move = async () =>
+    onDone(inTrash ? await restoreFiles(files).then(() => []) : (await deleteFiles(files)).inUse);
+  return (
+    <ActionBar
+      overTabs={!inTrash}
+      actions={[
+        { label: 'Cancel', icon: 'close', onPress: () => onDone([]) },
+        { label: onSelectAll ? 'Select all' : 'Select none', icon: 'checkmark-done', onPress: onSelectAll ?? onClear },
+        {
+          label: `${inTrash ? 'Restore' : 'Delete'}${count}`,
+          icon: inTrash ? 'arrow-undo-outline' : 'trash-outline',
+          danger: !inTrash,
+          disabled: files.length === 0,
+          busy: busy !== undefined,
+          onPress: () => run('move', move),
+        },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,17 @@
+import type { StoredFile } from '@cms/contract/files';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { useFile } from '@/uploads/useFile';
+
+/** The screen of the file that the address names, once its facts are at hand. */
+export function WithFile({ title, children }: { title: string; children: (file: StoredFile) => ReactNode }) {
+  const query = useFile(useLocalSearchParams<{ fileId: string }>().fileId);
+  if (query.data) return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryState query={query}>{null}</QueryState>
+    </Screen>
+  );
+}
