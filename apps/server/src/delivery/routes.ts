@@ -1,3 +1,152 @@
-import type { Routes } from '../http/app.ts';
+import { createPreviewSchema, previewSchema, publicItemSchema } from '@cms/contract/delivery';
+import { mediaQuerySchema } from '@cms/contract/files';
+import { pageQuerySchema, pageSchema } from '@cms/contract/paging';
+import * as z from 'zod';
+import { sendFile } from '../files/send.ts';
+import { noContent, type App, type Routes } from '../http/app.ts';
+import { repeatWhileServing } from '../http/chores.ts';
+import { memberOf } from '../projects/caller.ts';
+import type { Services } from '../services.ts';
+import { answerOf, createAnswerCache, jsonAnswer, REVALIDATE, sendAnswer } from './answers.ts';
+import { trackEditions } from './editions.ts';
+import { buildFeed } from './feed.ts';
+import { findLiveItem, listLiveItems, Moved } from './live.ts';
+import { createPreview, forgetExpiredPreviews, requirePreviewPhoto, showPreview } from './previews.ts';
+import { sendDueWebhooks } from './webhooks.ts';
 
-export const deliveryRoutes: Routes = () => undefined;
+const config = { access: 'public' } as const;
+const sectionParams = z.object({ project: z.string(), sectionKey: z.string() });
+const previewParams = z.object({ project: z.string(), token: z.string() });
+const NOT_INDEXED = { 'x-robots-tag': 'noindex, nofollow' };
+
+type EditionOf = ReturnType<typeof trackEditions>;
+
+function liveRoutes(app: App, services: Services, editionOf: EditionOf): void {
+  const cached = createAnswerCache();
+
+  app.get(
+    '/public/:project/:sectionKey',
+    {
+      config,
+      schema: {
+        summary: 'The live items of a content section',
+        params: sectionParams,
+        querystring: pageQuerySchema,
+        response: { 200: pageSchema(publicItemSchema) },
+      },
+    },
+    async (request, reply) => {
+      const { project, sectionKey } = request.params;
+      const { page } = request.query;
+      const edition = await editionOf(project);
+      const build = async () => jsonAnswer(await listLiveItems(services, edition, sectionKey, page));
+      return sendAnswer(request, reply, await cached(edition, `page ${page} ${sectionKey}`, build));
+    },
+  );
+
+  app.get(
+    '/public/:project/:sectionKey.rss',
+    { config, schema: { summary: 'The RSS feed of a content section', params: sectionParams } },
+    async (request, reply) => {
+      const { project, sectionKey } = request.params;
+      const edition = await editionOf(project);
+      const build = async () => answerOf('application/rss+xml', await buildFeed(services, edition, sectionKey));
+      return sendAnswer(request, reply, await cached(edition, `feed ${sectionKey}`, build));
+    },
+  );
+
+  app.get(
+    '/public/:project/:sectionKey/:slug',
+    {
+      config,
+      schema: {
+        summary: 'One live item. A slug that it had before answers 301',
+        params: sectionParams.extend({ slug: z.string() }),
+        response: { 200: publicItemSchema },
+      },
+    },
+    async (request, reply) => {
+      const { project, sectionKey, slug } = request.params;
+      const edition = await editionOf(project);
+      const build = async () => jsonAnswer(await findLiveItem(services, edition, sectionKey, slug));
+      try {
+        return await sendAnswer(request, reply, await cached(edition, `item ${sectionKey}/${slug}`, build));
+      } catch (error) {
+        if (!(error instanceof Moved)) throw error;
+        // A browser keeps a plain 301 for good, and would loop if the item got its old slug back.
+        return reply
+          .header('cache-control', REVALIDATE)
+          .redirect(`/public/${project}/${sectionKey}/${error.slug}`, 301);
+      }
+    },
+  );
+}
+
+function previewRoutes(app: App, services: Services, editionOf: EditionOf): void {
+  const { db } = services;
+
+  app.post(
+    '/previews',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: "A link that shows unsaved changes on the project's site for an hour",
+        body: createPreviewSchema,
+        response: { 201: previewSchema },
+      },
+    },
+    async (request, reply) =>
+      reply.status(201).send(await db.write((trx) => createPreview(trx, memberOf(request), request.body))),
+  );
+
+  app.get(
+    '/public/:project/preview/:token',
+    {
+      config,
+      schema: { summary: 'The item of a preview link', params: previewParams, response: { 200: publicItemSchema } },
+    },
+    async ({ params }, reply) =>
+      reply.headers(NOT_INDEXED).send(await showPreview(services, await editionOf(params.project), params.token)),
+  );
+
+  app.get(
+    '/public/:project/preview/:token/media/:fileId',
+    {
+      config,
+      schema: {
+        summary: 'A photo of a previewed item',
+        params: previewParams.extend({ fileId: z.string() }),
+        querystring: mediaQuerySchema,
+      },
+    },
+    async (request, reply) => {
+      const { project, token, fileId } = request.params;
+      const edition = await editionOf(project);
+      await requirePreviewPhoto(db.read, edition, token, fileId);
+      const file = { projectId: edition.project.id, fileId, query: request.query };
+      return sendFile(services, request, reply.headers(NOT_INDEXED), { ...file, audience: 'private' });
+    },
+  );
+}
+
+export const deliveryRoutes: Routes = (app, services) => {
+  const { db } = services;
+  const editionOf = trackEditions(db.read);
+  liveRoutes(app, services, editionOf);
+  previewRoutes(app, services, editionOf);
+
+  app.options(
+    '/public/*',
+    { config, schema: { summary: 'Lets any site call the public API from a browser', response: noContent } },
+    (_, reply) =>
+      reply
+        .status(204)
+        .header('access-control-allow-methods', 'GET, HEAD, POST')
+        .header('access-control-allow-headers', '*')
+        .header('access-control-max-age', 86_400)
+        .send(),
+  );
+
+  repeatWhileServing(app, 'sending webhooks', 500, () => sendDueWebhooks(db, app.log));
+  repeatWhileServing(app, 'removing expired previews', 600_000, () => forgetExpiredPreviews(db));
+};

@@ -1,0 +1,62 @@
+import { sql } from 'kysely';
+import { timestamp, type Queries } from '../db/db.ts';
+import { prepared } from '../db/prepared.ts';
+import { notFound } from '../http/refusal.ts';
+import type { StoredProject } from '../projects/member.ts';
+import { cachedSections, type StoredSection } from '../projects/sections.ts';
+import { requireSlot } from '../records/filters.ts';
+
+/** A stretch of time in which a project's site does not change: it ends with a write or a scheduled moment. */
+export interface Edition {
+  project: StoredProject;
+  /** Content sections only, those that are off included. */
+  sections: StoredSection[];
+  endsAt: number;
+}
+
+const selectContentVersion = prepared((read, { key }: { key: string }) =>
+  read.selectFrom('projects').select('contentVersion').where('key', '=', key),
+);
+
+async function nextScheduledMoment(read: Queries, section: StoredSection, now: string): Promise<number> {
+  const column = (key: string) => sql.ref<string>(requireSlot(section, key, 'filter').slot);
+  const next = await read
+    .selectFrom('recordIndex')
+    .select(column('publishAt').as('at'))
+    .where('sectionSeq', '=', section.seq)
+    .where(column('publishAt'), '>', now)
+    // As an expression, so that the planner walks the few future dates and not every published item.
+    .where(sql<string>`${column('state')} || ''`, '=', 'published')
+    .orderBy(column('publishAt'))
+    .limit(1)
+    .executeTakeFirst();
+  return next ? Date.parse(next.at) : Infinity;
+}
+
+async function loadEdition(read: Queries, key: string): Promise<Edition> {
+  const now = timestamp();
+  const project = await read.selectFrom('projects').selectAll().where('key', '=', key).executeTakeFirstOrThrow();
+  const sections = (await cachedSections(read, project)).filter(({ type }) => type === 'content');
+  const moments = await Promise.all(sections.map((section) => nextScheduledMoment(read, section, now)));
+  return { project, sections, endsAt: Math.min(...moments) };
+}
+
+/** Every call asks the database for the content version, so a write on any server ends the edition on all. */
+export function trackEditions(read: Queries): (projectKey: string) => Promise<Edition> {
+  const editions = new Map<string, Edition>();
+  return async (key) => {
+    const [row] = await selectContentVersion(read, { key });
+    if (!row) throw notFound('project');
+    const known = editions.get(key);
+    if (known?.project.contentVersion === row.contentVersion && Date.now() < known.endsAt) return known;
+    const edition = await loadEdition(read, key);
+    editions.set(key, edition);
+    return edition;
+  };
+}
+
+export function requirePublicSection({ sections }: Edition, key: string): StoredSection {
+  const section = sections.find((each) => each.key === key);
+  if (!section) throw notFound('section');
+  return section;
+}

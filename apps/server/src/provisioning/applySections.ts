@@ -1,0 +1,104 @@
+import { randomUUID } from 'node:crypto';
+import { fieldsOf } from '@cms/contract/sections';
+import { noteLiveChange } from '../content/liveChanges.ts';
+import { nextSeq, type Queries } from '../db/db.ts';
+import { loadSections, noteSectionsChange, type SectionDefinition, type StoredSection } from '../projects/sections.ts';
+import { rebuildSection } from '../records/derived.ts';
+import { slotsOf } from '../records/slots.ts';
+import { holdsRecords } from '../records/stored.ts';
+import { faultAt } from './faults.ts';
+import type { SectionEntry } from './sectionSchema.ts';
+
+/** By section key, whether the file has it on. One that the file has dropped counts as off. */
+export type Switches = Map<string, boolean>;
+
+const definitionOf = ({ label, icon, schema, listColumns, content }: SectionDefinition) =>
+  JSON.stringify({ label, icon, schema, listColumns, content });
+
+/** What a section's index, words and file references depend on. */
+const derivationOf = (section: SectionDefinition) =>
+  JSON.stringify([
+    slotsOf(section).map(({ key }) => key),
+    fieldsOf(section).map(({ key, type, relationSection }) => [key, type, relationSection]),
+  ]);
+
+function refuseChangeOfType(entry: SectionEntry, index: number, all: StoredSection[]): void {
+  const place = ['sections', index];
+  const stored = all.find(({ key }) => key === entry.key);
+  if (stored && stored.type !== entry.type) {
+    const danger = entry.type === 'content' && stored.type === 'data' ? ', which could make its records public' : '';
+    const message = `"${entry.key}" has the type ${stored.type} and cannot change it${danger}. Use a new key`;
+    throw faultAt([...place, 'type'], message);
+  }
+  const twin = !stored && !holdsRecords(entry) && all.find(({ type }) => type === entry.type);
+  if (twin) throw faultAt([...place, 'key'], `The project's ${entry.type} section has the key "${twin.key}". Keep it`);
+}
+
+function fieldNotes(stored: StoredSection, entry: SectionEntry): string[] {
+  return fieldsOf(stored).flatMap(({ key, type }) => {
+    const now = fieldsOf(entry).find((field) => field.key === key);
+    if (now?.type === type) return [];
+    return [`  ${key} is ${now ? `now of type ${now.type}` : 'no longer shown'}. Its stored values are kept.`];
+  });
+}
+
+async function updateSection(trx: Queries, stored: StoredSection, entry: SectionEntry, order: number, on: boolean) {
+  const definition = definitionOf(entry);
+  if (definition === definitionOf(stored) && order === stored.order && on === stored.enabled) return [];
+  await trx
+    .updateTable('sections')
+    .set({ definition, order, enabled: Number(on) })
+    .where('id', '=', stored.id)
+    .execute();
+  if (derivationOf(entry) !== derivationOf(stored)) {
+    const { id, seq, projectId } = stored;
+    await rebuildSection(trx, { ...entry, id, seq, projectId, order });
+    if (entry.content) await noteLiveChange(trx, { projectId, sectionId: id });
+  }
+  return [`Updated the section "${entry.key}".`, ...fieldNotes(stored, entry)];
+}
+
+async function addSection(trx: Queries, projectId: string, entry: SectionEntry, order: number) {
+  const { key, type, enabled } = entry;
+  const identity = { seq: nextSeq('sections'), id: randomUUID(), projectId, key, type };
+  await trx
+    .insertInto('sections')
+    .values({ ...identity, order, enabled: Number(enabled), definition: definitionOf(entry) })
+    .execute();
+  return [`Added the section "${key}".`];
+}
+
+async function retireSection(trx: Queries, { id, key, content }: StoredSection) {
+  await trx.updateTable('sections').set({ enabled: 0 }).where('id', '=', id).execute();
+  const site = content ? ', and its live items stay on the site' : '';
+  return [`Turned off the section "${key}", which is not in the file. What it holds is kept${site}.`];
+}
+
+/** A switch follows the file only when the file's own word on it has changed, so an administrator's choice lasts. */
+export async function applySections(
+  trx: Queries,
+  projectId: string,
+  entries: SectionEntry[],
+  lastSwitches: Switches,
+  report: string[],
+): Promise<Switches> {
+  const all = await loadSections(trx, projectId);
+  const switches: Switches = new Map(entries.map(({ key, enabled }) => [key, enabled]));
+  const changes: string[] = [];
+
+  for (const [order, entry] of entries.entries()) {
+    refuseChangeOfType(entry, order, all);
+    const stored = all.find(({ key }) => key === entry.key);
+    const on = stored && (lastSwitches.get(entry.key) ?? true) === entry.enabled ? stored.enabled : entry.enabled;
+    const applied = stored ? updateSection(trx, stored, entry, order, on) : addSection(trx, projectId, entry, order);
+    changes.push(...(await applied));
+  }
+  for (const dropped of all.filter(({ key }) => !switches.has(key))) {
+    switches.set(dropped.key, false);
+    if (lastSwitches.get(dropped.key) !== false) changes.push(...(await retireSection(trx, dropped)));
+  }
+
+  if (changes.length > 0) await noteSectionsChange(trx, projectId);
+  report.push(...changes);
+  return switches;
+}

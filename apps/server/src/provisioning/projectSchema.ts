@@ -1,0 +1,72 @@
+import { domainToASCII } from 'node:url';
+import { companySchema, legalTextSchema } from '@cms/contract/info';
+import { emailSchema, optionalTextSchema, requiredTextSchema } from '@cms/contract/text';
+import { personNameSchema } from '@cms/contract/users';
+import * as z from 'zod';
+import { holdsRecords } from '../records/stored.ts';
+import { repeatsIn, reporterFor, type Report } from './faults.ts';
+import { addressPartSchema, numberSchema, webAddressSchema, wordSchema } from './scalars.ts';
+import { sectionEntrySchema, type SectionEntry } from './sectionSchema.ts';
+
+const timeZoneSchema = z
+  .string()
+  .trim()
+  .transform((timeZone, context) => {
+    try {
+      // Newer versions of Node take an offset too, which knows nothing of daylight saving.
+      if (/^[a-z]/i.test(timeZone)) return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    } catch {
+      // Reported below.
+    }
+    context.addIssue({ code: 'custom', message: 'Write a time zone by its name, like Europe/Rome' });
+    return z.NEVER;
+  });
+
+const domainSchema = wordSchema
+  .overwrite((domain) => (/[/:?#]/.test(domain) ? domain : domainToASCII(domain.replace(/\.$/, ''))))
+  .regex(z.regexes.domain, 'Write a domain alone, like example.com');
+
+const siteUrlSchema = webAddressSchema
+  .refine((url) => !/[?#]/.test(url), 'Leave out the part from ? or #')
+  .transform((url) => new URL(url).href.replace(/\/+$/, ''));
+
+function checkSections(sections: SectionEntry[], report: Report): void {
+  const keys = sections.map(({ key }) => key);
+  for (const index of repeatsIn(keys)) report([index, 'key'], 'Another section has this key');
+  for (const index of repeatsIn(sections.map((section) => (holdsRecords(section) ? section : section.type))))
+    report([index, 'type'], 'A project has only one section of this type');
+
+  const targets = sections.filter(holdsRecords).map(({ key }) => key);
+  for (const [index, { schema }] of sections.entries()) {
+    for (const [place, { relationSection: target }] of schema.entries()) {
+      if (target && !targets.includes(target))
+        report([index, 'schema', place, 'relationSection'], `This file has no data or content section "${target}"`);
+    }
+  }
+}
+
+export const projectFileSchema = z.strictObject({
+  key: addressPartSchema(50),
+  name: requiredTextSchema(200),
+  domain: domainSchema,
+  siteUrl: siteUrlSchema.optional(),
+  timeZone: timeZoneSchema,
+  providerContact: requiredTextSchema(200),
+  licence: z.strictObject({
+    plan: requiredTextSchema(100),
+    expires: z.string().trim().pipe(z.iso.date('Write a date that exists, as YYYY-MM-DD')),
+    seats: numberSchema(z.number().int('Write a whole number').min(1, 'At least 1').max(100_000, 'At most 100000')),
+  }),
+  administrator: z.strictObject({ name: personNameSchema, email: emailSchema }).optional(),
+  company: companySchema.default({}),
+  legalTexts: z.array(legalTextSchema).default([]),
+  manual: optionalTextSchema(1_000_000).default(''),
+  webhook: z
+    .strictObject({ url: webAddressSchema, secret: z.string().min(16, 'Use at least 16 characters') })
+    .optional(),
+  sections: z
+    .array(sectionEntrySchema)
+    .min(1, 'List at least one section')
+    .superRefine((sections, context) => checkSections(sections, reporterFor(context))),
+});
+export type ProjectFile = z.output<typeof projectFileSchema>;

@@ -1,0 +1,34 @@
+import { readNumber } from '@cms/contract/numbers';
+import * as z from 'zod';
+
+// The file's scalars arrive as text, so that 0123 stays a VAT number and `no` stays a word. These give them their type.
+
+export const flagSchema = z.union(
+  [z.boolean(), z.stringbool({ truthy: ['true', 'yes', 'on'], falsy: ['false', 'no', 'off'] })],
+  'Write true or false',
+);
+
+export function numberSchema(rule: z.ZodNumber) {
+  return z.preprocess((input, context) => {
+    if (typeof input !== 'string') return input;
+    const reading = readNumber(input);
+    if ('value' in reading) return reading.value;
+    context.addIssue({ code: 'custom', message: reading.error });
+    return z.NEVER;
+  }, rule);
+}
+
+export const wordSchema = z.string().trim().toLowerCase();
+
+export const choiceSchema = <const Choices extends readonly string[]>(choices: Choices) =>
+  wordSchema.pipe(z.enum(choices, `Choose one of: ${choices.join(', ')}`));
+
+/** For keys and slugs, which stand in addresses. */
+export const addressPartSchema = (max: number) =>
+  wordSchema
+    .max(max, `At most ${max} characters`)
+    .regex(/^[a-z0-9]+([-_][a-z0-9]+)*$/, 'Use Latin letters, digits and hyphens, like opening-hours');
+
+export const webAddressSchema = z
+  .url({ protocol: /^https?$/, error: 'Write a full address, like https://www.example.com', abort: true })
+  .refine((url) => !new URL(url).username && !new URL(url).password, 'Leave the user name and password out');
