@@ -9,7 +9,7 @@ import { recordKeys, type ListParams } from './records';
 type Pages = InfiniteData<Page<StoredRecord>>;
 
 /** Changes what the lists show now. Only the server knows the right order and filters, so they are also read again. */
-export function editLists(
+function editLists(
   queryKey: QueryKey,
   edit: (items: StoredRecord[], list: { params: ListParams; isFirst: boolean; isLast: boolean }) => StoredRecord[],
 ): void {
@@ -56,6 +56,12 @@ export function showRecord(record: OpenRecord, { isNew = false } = {}): void {
     return goesLast ? [...items, row] : [row, ...items];
   });
   readAgain(sectionId, id);
+}
+
+export function showOrder(sectionId: string, ordered: StoredRecord[]): void {
+  const queryKey = recordKeys.lists(sectionId);
+  editLists(queryKey, (items, { params, isFirst }) => (params.q || params.filter ? items : isFirst ? ordered : []));
+  void queryClient.invalidateQueries({ queryKey });
 }
 
 export function hideRecord(sectionId: string, id: string): void {

@@ -3,7 +3,7 @@ import type { RecordServer, SaveReply, SaveRequest } from '@/editing/recordServe
 import { api } from './api';
 import { problemOf } from './problem';
 import { queryClient } from './queryClient';
-import { cachedRecord, hideRecord, holdRecord, showRecord } from './recordCache';
+import { cachedRecord, hideRecord, holdRecord, showOrder, showRecord } from './recordCache';
 import { fetchRecord, valuesAtVersion } from './records';
 
 /** A body of 1 MB takes longer than the usual limit on a slow connection. */
@@ -26,6 +26,11 @@ export async function restoreRecord(id: string): Promise<StoredRecord> {
   const { data } = await api.post<StoredRecord>(`/records/${id}/restore`);
   showRecord(data, { isNew: true });
   return data;
+}
+
+export async function reorderRecords(sectionId: string, items: StoredRecord[]): Promise<void> {
+  await api.put(`/sections/${sectionId}/order`, { ids: items.map(({ id }) => id) });
+  showOrder(sectionId, items);
 }
 
 function replyTo(error: unknown): SaveReply {

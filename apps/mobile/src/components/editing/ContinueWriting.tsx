@@ -1,6 +1,7 @@
 import { recordName } from '@cms/contract/sections';
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View, type ViewStyle } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Group } from '@/components/Group';
@@ -15,7 +16,7 @@ import { useSections } from '@/stores/manifest';
 const SHOWN_AT_FIRST = 3;
 
 /** The unsaved work on this device, in every section or in one. */
-export function ContinueWriting({ sectionId }: { sectionId?: string }) {
+export function ContinueWriting({ sectionId, style }: { sectionId?: string; style?: ViewStyle }) {
   const sections = useSections().filter(({ id, level }) => level === 'edit' && (sectionId ?? id) === id);
   const [showsAll, setShowsAll] = useState(false);
   const drafts = useDrafts().flatMap((draft) => {
@@ -25,27 +26,29 @@ export function ContinueWriting({ sectionId }: { sectionId?: string }) {
   if (drafts.length === 0) return null;
 
   return (
-    <Group label="Continue writing">
-      <Card divided>
-        {drafts.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ section, recordId, state, editedAt }) => {
-          const name = recordName(section, valuesOf(state));
-          const href = (state.base.version === 0 ? newRecordHref : recordHref)(section, recordId);
-          return (
-            <Row
-              key={recordId}
-              variant="plain"
-              icon="pencil"
-              title={name}
-              subtitle={`${section.label} · Not saved · ${formatWhen(editedAt)}`}
-              label={`Continue writing ${name}`}
-              onPress={() => router.push(href)}
-            />
-          );
-        })}
-      </Card>
-      {!showsAll && drafts.length > SHOWN_AT_FIRST && (
-        <Button variant="text" label={`Show all ${drafts.length}`} onPress={() => setShowsAll(true)} />
-      )}
-    </Group>
+    <View style={style}>
+      <Group label="Continue writing">
+        <Card divided>
+          {drafts.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ section, recordId, state, editedAt }) => {
+            const name = recordName(section, valuesOf(state));
+            const href = (state.base.version === 0 ? newRecordHref : recordHref)(section, recordId);
+            return (
+              <Row
+                key={recordId}
+                variant="plain"
+                icon="pencil"
+                title={name}
+                subtitle={`${section.label} · Not saved · ${formatWhen(editedAt)}`}
+                label={`Continue writing ${name}`}
+                onPress={() => router.push(href)}
+              />
+            );
+          })}
+        </Card>
+        {!showsAll && drafts.length > SHOWN_AT_FIRST && (
+          <Button variant="text" label={`Show all ${drafts.length}`} onPress={() => setShowsAll(true)} />
+        )}
+      </Group>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import { PhotoAdditions } from '@/components/content/PhotoAdditions';
 import { UploadsHost } from '@/components/uploads/UploadsHost';
 
 /** What runs, or floats, over every signed-in screen. */
@@ -5,6 +6,7 @@ export function SignedInParts() {
   return (
     <>
       <UploadsHost />
+      <PhotoAdditions />
     </>
   );
 }

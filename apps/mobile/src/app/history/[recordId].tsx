@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import { HistoryScreen } from '@/components/editing/HistoryScreen';
+import { WithSection } from '@/components/WithSection';
+
+export default function HistoryRoute() {
+  const { sectionId, recordId } = useLocalSearchParams<{ sectionId: string; recordId: string }>();
+  return <WithSection id={sectionId}>{(section) => <HistoryScreen {...{ section, recordId }} />}</WithSection>;
+}

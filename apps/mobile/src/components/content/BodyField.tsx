@@ -1,0 +1,28 @@
+import type { Values } from '@cms/contract/values';
+import { useController, type Control } from 'react-hook-form';
+import { RichTextEditor } from '@/components/editor/RichTextEditor';
+import { editableText } from '@/components/fields/valueText';
+
+interface BodyFieldProps {
+  control: Control<Values>;
+  sectionId: string;
+  recordId: string;
+}
+
+export function BodyField({ control, ...place }: BodyFieldProps) {
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'body' });
+  return (
+    <RichTextEditor
+      {...place}
+      label="Body"
+      hideLabel
+      minHeight={240}
+      value={editableText(value)}
+      onChange={onChange}
+      error={error?.message}
+    />
+  );
+}

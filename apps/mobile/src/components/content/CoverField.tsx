@@ -1,0 +1,109 @@
+import type { Values } from '@cms/contract/values';
+import { useController, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import { FieldFrame } from '@/components/FieldFrame';
+import { FileImage } from '@/components/files/FileImage';
+import { Icon, IconWell } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { ContentSection } from '@/content/publishing';
+import { cardSurface } from '@/theme/surfaces';
+import { layout, radius, space } from '@/theme/tokens';
+import { makeStyles } from '@/theme/usePalette';
+import { pickFiles } from '@/uploads/pickFiles';
+import { useRecoveredPick } from '@/uploads/recoveredPicks';
+
+const LABEL = 'Cover photo';
+
+/** Where the photo is the whole item, it gets more of the screen. */
+export const coverShape = ({ content }: ContentSection) => ({ aspectRatio: content.body ? 16 / 9 : 4 / 3 });
+
+interface CoverFieldProps {
+  control: Control<Values>;
+  section: ContentSection;
+  recordId: string;
+}
+
+export function CoverField({ control, section, recordId }: CoverFieldProps) {
+  const styles = useStyles();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'coverFileId' });
+  const required = section.content.cover === 'required';
+  const purpose = `coverFileId:${recordId}`;
+  const take = ([file]: { id: string }[]) => file && onChange(file.id);
+  useRecoveredPick(purpose, take);
+  const pick = () => pickFiles({ kind: 'photos', title: LABEL, sectionId: section.id, purpose }).then(take);
+
+  return (
+    <FieldFrame label={LABEL} hideLabel error={error?.message}>
+      {typeof value === 'string' ? (
+        <View>
+          <Touchable label={LABEL} accessibilityHint="Replaces the photo" feedback="dim" onPress={pick}>
+            <FileImage fileId={value} width={layout.formWidth / 2} style={[styles.picture, coverShape(section)]} />
+            <View style={styles.change}>
+              <Icon name="camera-outline" size={16} tone="text" />
+              <Text variant="label" weight="600" tone="text">
+                Change
+              </Text>
+            </View>
+          </Touchable>
+          {!required && (
+            <View style={styles.remove}>
+              <IconButton label="Remove the cover" icon="close" onPress={() => onChange(null)} />
+            </View>
+          )}
+        </View>
+      ) : (
+        <Touchable label={LABEL} onPress={pick} style={[styles.empty, !!error && styles.invalid]}>
+          <IconWell name="image-outline" size={44} />
+          <View style={styles.words}>
+            <Text variant="row">{LABEL}</Text>
+            <Text variant="label" weight="400">
+              {required ? 'Take or choose the photo' : 'The picture that visitors see first'}
+            </Text>
+          </View>
+          <Icon name="add-circle" size={26} tone="accent" />
+        </Touchable>
+      )}
+    </FieldFrame>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  picture: { borderRadius: radius.lg },
+  change: {
+    position: 'absolute',
+    top: space.md,
+    left: space.md,
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.raised,
+  },
+  remove: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.raised,
+  },
+  empty: {
+    ...cardSurface(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+    borderRadius: radius.lg,
+  },
+  invalid: { borderColor: colors.danger },
+  words: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,68 @@
+import type { ContentStatus } from '@cms/contract/content';
+import { useState } from 'react';
+import { IconButton } from '@/components/IconButton';
+import { Sheet } from '@/components/Sheet';
+import { SheetItem, SheetItems } from '@/components/SheetItem';
+import type { RecordEditing } from '@/editing/useRecordEditing';
+
+interface ItemMenuProps {
+  editing: RecordEditing;
+  status: ContentStatus;
+  onSharePreview?: () => void;
+}
+
+export function ItemMenu({ editing, status, onSharePreview }: ItemMenuProps) {
+  const { section, exists, unsaved, hasPending, busy, submit } = editing;
+  const [open, setOpen] = useState(false);
+  const removable = exists && !section.content?.fixed;
+  const published = status === 'live' || status === 'scheduled';
+  const items = [
+    onSharePreview &&
+      ({
+        icon: 'link-outline',
+        label: 'Share a preview',
+        description: 'A link for someone to look before you publish',
+        act: onSharePreview,
+      } as const),
+    removable &&
+      status !== 'draft' &&
+      ({
+        icon: 'eye-off-outline',
+        label: published ? 'Unpublish' : 'Move to drafts',
+        description: published ? 'Keeps it off your website, as a draft' : 'Takes it out of the archive',
+        act: () => submit('unpublish'),
+      } as const),
+    removable &&
+      status !== 'archived' &&
+      ({
+        icon: 'archive-outline',
+        label: 'Archive',
+        description: 'Puts it away, off your website',
+        act: () => submit('archive'),
+      } as const),
+    (unsaved || hasPending) &&
+      ({ icon: 'arrow-undo-outline', label: 'Discard changes', danger: true, act: editing.discard } as const),
+    removable && ({ icon: 'trash-outline', label: 'Delete', danger: true, act: editing.remove } as const),
+  ].filter((item) => !!item);
+  if (items.length === 0) return null;
+
+  return (
+    <>
+      <IconButton label="More" icon="ellipsis-horizontal" disabled={busy !== null} onPress={() => setOpen(true)} />
+      <Sheet open={open} title="This item" onClose={() => setOpen(false)}>
+        <SheetItems>
+          {items.map(({ act, ...item }) => (
+            <SheetItem
+              key={item.label}
+              {...item}
+              onPress={() => {
+                setOpen(false);
+                void act();
+              }}
+            />
+          ))}
+        </SheetItems>
+      </Sheet>
+    </>
+  );
+}

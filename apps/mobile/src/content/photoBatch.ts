@@ -1,0 +1,32 @@
+import type { ContentState } from '@cms/contract/content';
+import type { Upload } from '@/uploads/upload';
+
+/** A photo that becomes an item of its section once it is on the server. */
+export interface Addition {
+  sectionId: string;
+  /** Fixed beforehand, so that sending it twice makes one item. */
+  recordId: string;
+  values: { title: string; coverFileId: string; state: ContentState };
+}
+
+/** What cameras and the picker call a photo: no words of its owner's. */
+const MACHINE_NAME =
+  /^(?:(?:img|dsc[fn]?|pxl|dji|image|photo|screenshot|whatsapp image|p)?[\d\s.:at]*|[\da-f ]{32,})$/i;
+
+export function titleFromName(fileName: string): string {
+  const words = fileName
+    .replace(/\.\w{3,4}$/, '')
+    .replace(/[\s_-]+/g, ' ')
+    .trim();
+  return MACHINE_NAME.test(words) ? 'Photo' : words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+/** Photos are added in the order in which they were picked. One that was refused waits aside for its retry. */
+export function nextSteps(additions: Addition[], uploads: Pick<Upload, 'id' | 'status'>[]) {
+  const statusOf = ({ values }: Addition) => uploads.find(({ id }) => id === values.coverFileId)?.status;
+  const firstOnItsWay = additions.findIndex((each) => statusOf(each) === 'waiting' || statusOf(each) === 'sending');
+  return {
+    cancelled: additions.filter((each) => statusOf(each) === 'cancelled'),
+    ready: additions.slice(0, firstOnItsWay < 0 ? undefined : firstOnItsWay).filter((each) => !statusOf(each)),
+  };
+}
