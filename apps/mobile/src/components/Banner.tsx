@@ -34,11 +34,7 @@ export function Banner({ title, message, tone = 'warning', icon, action }: Banne
       <Icon name={icon ?? usualIcons[tone]} tone={tone} />
       <View style={styles.words}>
         <Text weight="600">{title}</Text>
-        {message ? (
-          <Text variant="label" weight="400">
-            {message}
-          </Text>
-        ) : null}
+        {message ? <Text variant="note">{message}</Text> : null}
       </View>
       {action && <Button variant="text" label={action.label} onPress={action.onPress} style={styles.action} />}
     </View>

@@ -90,11 +90,7 @@ function ChoiceCard({ value, label, description, danger, onChoose }: Choice & { 
       <Text variant="row" weight="600" tone={danger ? 'danger' : 'accentText'}>
         {label}
       </Text>
-      {description ? (
-        <Text variant="label" weight="400">
-          {description}
-        </Text>
-      ) : null}
+      {description ? <Text variant="note">{description}</Text> : null}
     </Touchable>
   );
 }

@@ -42,7 +42,7 @@ export function FieldFrame({ label, hideLabel, required, hint, error, noteId, ch
           </Text>
         </View>
       ) : hint ? (
-        <Text id={noteId} variant="label" weight="400" tone="faint">
+        <Text id={noteId} variant="note" tone="faint">
           {hint}
         </Text>
       ) : null}

@@ -23,7 +23,7 @@ export function Group({ label, note, action, children }: GroupProps) {
       </View>
       {children}
       {note ? (
-        <Text variant="label" weight="400" tone="faint">
+        <Text variant="note" tone="faint">
           {note}
         </Text>
       ) : null}

@@ -44,7 +44,7 @@ export function Row({ title, subtitle, variant = 'card', value, action, onPress,
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="label" weight="400" numberOfLines={2}>
+          <Text variant="note" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

@@ -3,6 +3,7 @@ import { use, useState, type ReactNode } from 'react';
 import { Platform, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReportFooter } from '@/components/footerRoom';
 import { goBack } from '@/components/goBack';
 import { IconButton } from '@/components/IconButton';
 import { ScreenNotices, ScreenStatus } from '@/components/ScreenNotices';
@@ -57,6 +58,7 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
   const [actionsWidth, setActionsWidth] = useState(0);
   const [pinnedHeight, setPinnedHeight] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  useReportFooter(footerHeight);
 
   const columnWidth = Math.min(width, props.wide ? layout.gridWidth : layout.formWidth);
   const column = centredColumn(columnWidth);

@@ -39,11 +39,7 @@ export function SheetItem({ label, onPress, description, icon, selected, multipl
         <Text variant="row" tone={danger ? 'danger' : selected ? 'accentText' : 'text'}>
           {label}
         </Text>
-        {description ? (
-          <Text variant="label" weight="400">
-            {description}
-          </Text>
-        ) : null}
+        {description ? <Text variant="note">{description}</Text> : null}
       </View>
       {multiple ? (
         <Icon name={selected ? 'checkbox' : 'square-outline'} size={22} tone={selected ? 'accent' : 'faint'} />

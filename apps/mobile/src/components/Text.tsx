@@ -14,6 +14,7 @@ export interface TextProps extends NativeTextProps {
 
 const usualTone: Partial<Record<TextVariant, Tone>> = {
   label: 'supporting',
+  note: 'supporting',
   mono: 'supporting',
   overline: 'faint',
   caption: 'faint',

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/components/Button';
 import { FadeIn } from '@/components/FadeIn';
+import { useFooterRoom } from '@/components/footerRoom';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { dismissToast, useToasts, type Toast } from '@/components/toast';
@@ -13,17 +14,18 @@ import { centredColumn, floatingSurface } from '@/theme/surfaces';
 import { layout, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
-const READING_MS = 4500;
+const READING_MS = 3000;
+const MS_PER_LETTER = 70;
 const DECIDING_MS = 10_000;
-/** Clears the tab bar and a bottom bar with a status line. */
-const ABOVE_BARS = 104;
+const TAB_BAR = 56;
 
 export function ToastHost() {
   const styles = useStyles();
   const shown = useToasts((state) => state.shown);
   const { bottom } = useSafeAreaInsets();
+  const clearance = Math.max(useFooterRoom(), bottom + TAB_BAR) + space.md;
   return (
-    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.dock, { bottom: bottom + ABOVE_BARS }]}>
+    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.dock, { bottom: clearance }]}>
       <View aria-live="polite" style={styles.stack}>
         {shown.map((toast) => (
           <ToastBar key={toast.id} {...toast} />
@@ -38,9 +40,12 @@ function ToastBar({ id, message, tone = 'neutral', action }: Toast) {
   useAnnouncement(message);
   useEffect(() => {
     if (tone !== 'neutral') haptics[tone]();
-    const timer = setTimeout(() => dismissToast(id), action || tone === 'error' ? DECIDING_MS : READING_MS);
+    const timer = setTimeout(
+      () => dismissToast(id),
+      action ? DECIDING_MS : READING_MS + message.length * MS_PER_LETTER,
+    );
     return () => clearTimeout(timer);
-  }, [id, tone, action]);
+  }, [id, message, tone, action]);
 
   return (
     <FadeIn rise={space.md} style={[styles.bar, action ? styles.withAction : styles.untouchable]}>

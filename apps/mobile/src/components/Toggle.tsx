@@ -44,11 +44,7 @@ export function Toggle({ label, description, value, onChange, icon, variant = 'c
       {icon && <IconWell name={icon} />}
       <View style={styles.words}>
         <Text variant="row">{label}</Text>
-        {description ? (
-          <Text variant="label" weight="400">
-            {description}
-          </Text>
-        ) : null}
+        {description ? <Text variant="note">{description}</Text> : null}
       </View>
       <View style={[styles.track, value && styles.trackOn]}>
         <Animated.View style={[styles.knob, value && styles.knobOn, slide]} />

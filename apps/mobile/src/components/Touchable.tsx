@@ -18,6 +18,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   ref?: Ref<View>;
 }
 
+/** A finger that lands on a row in order to scroll has moved by then, and the row never flashes. */
+const SCROLL_START_MS = 80;
 const ROLES_PRESSED_BY_SPACE = ['checkbox', 'radio', 'switch', 'tab'];
 
 export function Touchable({
@@ -48,7 +50,9 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      {...(Platform.OS === 'web' ? { 'aria-pressed': selected, onKeyDown } : { 'aria-selected': selected })}
+      {...(Platform.OS === 'web'
+        ? { 'aria-pressed': selected, onKeyDown }
+        : { 'aria-selected': selected, unstable_pressDelay: feedback === 'wash' ? SCROLL_START_MS : 0 })}
       onHoverIn={() => setHovered(true)}
       onHoverOut={() => setHovered(false)}
       {...props}

@@ -18,6 +18,7 @@ const scale = {
   row: { size: 15, line: 21, weight: '500', maxScale: 2 },
   body: { size: 14, line: 20, weight: '400', maxScale: 2 },
   label: { size: 12, line: 16, weight: '500', maxScale: 2 },
+  note: { size: 12, line: 16, weight: '400', maxScale: 2 },
   overline: { size: 11, line: 16, weight: '600', maxScale: 2 },
   caption: { size: 11, line: 15, weight: '400', maxScale: 2 },
   mono: { size: 12, line: 16, weight: '400', mono: true, maxScale: 2 },

@@ -1,5 +1,6 @@
 import type { ManifestSection } from '@cms/contract/manifest';
 import { recordName } from '@cms/contract/sections';
+import { useNavigation } from 'expo-router';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { EditingNotices } from '@/components/editing/EditingNotices';
@@ -10,6 +11,7 @@ import { goBack } from '@/components/goBack';
 import { QueryState } from '@/components/QueryState';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { isUnsaved } from '@/editing/editState';
 import { useRecordEditing } from '@/editing/useRecordEditing';
 import { sectionHref } from '@/lib/sectionHref';
 import { space } from '@/theme/tokens';
@@ -22,13 +24,16 @@ export interface RecordFormProps {
 
 export function RecordForm({ section, recordId, isNew }: RecordFormProps) {
   const editing = useRecordEditing({ section, recordId, isNew });
-  const { record, form } = editing;
+  const { record, form, work, exists } = editing;
+  const navigation = useNavigation();
   const name = record && recordName(section, record.values);
   const list = sectionHref(section);
 
   const save = async () => {
-    const created = (await editing.save()) && !record;
-    if (created) goBack(list);
+    const created = (await editing.save()) && !exists;
+    // A slow reply must not take the screen from someone who has typed on, or gone elsewhere.
+    const typedOn = work && isUnsaved(work.session.store.getState());
+    if (created && !typedOn && navigation.isFocused()) goBack(list);
   };
 
   return (
