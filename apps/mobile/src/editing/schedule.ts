@@ -6,6 +6,9 @@ const DAY = 24 * 60 * MINUTE;
 
 const offsetAt = (timeZone: string, time: number) => tzOffset(timeZone, new Date(time)) * MINUTE;
 
+const readAsUtc = (wallClock: string) =>
+  /^\d{4}-\d\d-\d\dT\d\d:\d\d/.test(wallClock) ? Date.parse(`${wallClock.slice(0, 16)}:00Z`) : NaN;
+
 /** What a clock in the zone shows at an instant, as `YYYY-MM-DDTHH:mm`. */
 export function wallClockAt(instant: string, timeZone: string): string | null {
   const time = Date.parse(instant);
@@ -14,7 +17,7 @@ export function wallClockAt(instant: string, timeZone: string): string | null {
 
 /** The instants at which the zone's clocks show this: none in the hour they skip, two in the hour they repeat. */
 export function instantsAt(wallClock: string, timeZone: string): string[] {
-  const shown = Date.parse(`${wallClock.slice(0, 16)}:00Z`);
+  const shown = readAsUtc(wallClock);
   if (Number.isNaN(shown)) return [];
   const offsets = new Set([offsetAt(timeZone, shown - DAY), offsetAt(timeZone, shown + DAY)]);
   return [...offsets]
@@ -25,7 +28,7 @@ export function instantsAt(wallClock: string, timeZone: string): string[] {
 
 /** A skipped time moves forward with the clocks, and a repeated one means its first occurrence. */
 export function instantAt(wallClock: string, timeZone: string): string | null {
-  const shown = Date.parse(`${wallClock.slice(0, 16)}:00Z`);
+  const shown = readAsUtc(wallClock);
   if (Number.isNaN(shown)) return null;
   return instantsAt(wallClock, timeZone)[0] ?? new Date(shown - offsetAt(timeZone, shown - DAY)).toISOString();
 }

@@ -1,5 +1,7 @@
 import type { ManifestSection } from '@cms/contract/manifest';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Banner } from '@/components/Banner';
 import { BodyField } from '@/components/content/BodyField';
 import { CoverField } from '@/components/content/CoverField';
@@ -37,6 +39,7 @@ export function ContentEditor({ section, recordId, isNew }: ContentEditorProps) 
   const preview = usePreview(editing);
   const hasSite = !!useProject()?.siteUrl;
   const now = useNow();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
 
   const { record, base, exists, opening } = editing;
   const { control } = editing.form;
@@ -48,6 +51,7 @@ export function ContentEditor({ section, recordId, isNew }: ContentEditorProps) 
   return (
     <ScrollScreen
       compact
+      scrollRef={scroller}
       title={section.label}
       gap={space.lg}
       back={() => flushRichText().then(() => goBack(sectionHref(section)))}
@@ -55,7 +59,11 @@ export function ContentEditor({ section, recordId, isNew }: ContentEditorProps) 
         ready && (
           <>
             {exists && <HistoryButton {...{ section, recordId }} />}
-            <ItemMenu {...{ editing, status }} onSharePreview={hasSite ? preview.offer : undefined} />
+            <ItemMenu
+              {...{ editing, status }}
+              onSharePreview={hasSite ? preview.offer : undefined}
+              onChooseDate={() => scroller.current?.scrollToEnd()}
+            />
           </>
         )
       }

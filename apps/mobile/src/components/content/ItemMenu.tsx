@@ -3,20 +3,30 @@ import { useState } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { SheetItem, SheetItems } from '@/components/SheetItem';
+import { dismissToast } from '@/components/toast';
 import type { RecordEditing } from '@/editing/useRecordEditing';
 
 interface ItemMenuProps {
   editing: RecordEditing;
   status: ContentStatus;
   onSharePreview?: () => void;
+  /** Brings the publish date into view, from under however long a text. */
+  onChooseDate: () => void;
 }
 
-export function ItemMenu({ editing, status, onSharePreview }: ItemMenuProps) {
+export function ItemMenu({ editing, status, onSharePreview, onChooseDate }: ItemMenuProps) {
   const { section, exists, unsaved, hasPending, busy, submit } = editing;
   const [open, setOpen] = useState(false);
   const removable = exists && !section.content?.fixed;
   const published = status === 'live' || status === 'scheduled';
   const items = [
+    !section.content?.fixed &&
+      ({
+        icon: 'calendar-outline',
+        label: published ? 'Change the date' : 'Choose a later date',
+        description: published ? undefined : 'It then appears on your website by itself',
+        act: onChooseDate,
+      } as const),
     onSharePreview &&
       ({
         icon: 'link-outline',
@@ -46,9 +56,15 @@ export function ItemMenu({ editing, status, onSharePreview }: ItemMenuProps) {
   ].filter((item) => !!item);
   if (items.length === 0) return null;
 
+  function show() {
+    // The last save's toast would lie over the items.
+    dismissToast();
+    setOpen(true);
+  }
+
   return (
     <>
-      <IconButton label="More" icon="ellipsis-horizontal" disabled={busy !== null} onPress={() => setOpen(true)} />
+      <IconButton label="More" icon="ellipsis-horizontal" disabled={busy !== null} onPress={show} />
       <Sheet open={open} title="This item" onClose={() => setOpen(false)}>
         <SheetItems>
           {items.map(({ act, ...item }) => (

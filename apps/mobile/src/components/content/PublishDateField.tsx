@@ -27,7 +27,7 @@ export function PublishDateField({ control, now }: { control: Control<Values>; n
   }
 
   const hints = [
-    !instant && 'Leave it empty to publish at once, or pick a later time to schedule.',
+    !instant && 'Empty means at once. A later time schedules it.',
     zone && (instant ? `In ${zone}. On this device’s clock: ${formatDateTime(instant)}.` : `In ${zone}.`),
     isSkipped && `The clocks skip that time, so it will be ${wallClock?.slice(11)}.`,
     occurrences.length > 1 && 'The clocks go back that night, so this time comes twice.',

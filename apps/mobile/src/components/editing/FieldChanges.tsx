@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { sameEntry } from '@/editing/differences';
 import { describeInstant } from '@/editing/schedule';
-import { wordChanges, wordsOf } from '@/editing/wordChanges';
+import { replacement, wordChanges, wordsOf } from '@/editing/wordChanges';
 import { useTimeZone } from '@/stores/timeZone';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
@@ -65,13 +65,7 @@ function Change({ field, before, after }: { field: Field; before: unknown; after
   const [was, is] = [inWords(before), inWords(after)];
   if (was === is) return <Text tone="supporting">The same words, with other formatting, links or photos</Text>;
 
-  const passages = ['text', 'richtext'].includes(field.type)
-    ? wordChanges(was, is)
-    : ([
-        { kind: 'removed', text: was },
-        { kind: 'same', text: was && is && ' ' },
-        { kind: 'added', text: is },
-      ] as const);
+  const passages = (['text', 'richtext'].includes(field.type) ? wordChanges : replacement)(was, is);
   return (
     <Text selectable>
       {passages.map(({ kind, text }, index) => (
