@@ -11,7 +11,7 @@ export const styles = `
 }
 * { box-sizing: border-box; margin: 0 }
 body {
-  display: flex; flex-direction: column; min-height: 100dvh; overflow-wrap: anywhere;
+  display: flex; flex-direction: column; min-height: 100dvh; overflow-wrap: anywhere; text-wrap: pretty;
   font: 1.1875rem/1.6 Newsreader, Georgia, serif; color: var(--ink); background: var(--paper);
 }
 main { flex: 1; padding-bottom: var(--block) }
@@ -24,7 +24,7 @@ h1 { font-size: clamp(2.5rem, 6.4vw, 4.5rem); line-height: 1.03; letter-spacing:
 h2 { font-size: clamp(1.9rem, 3.6vw, 2.75rem) }
 .wide, .narrow { width: min(100% - 2 * var(--gutter), 72rem); margin-inline: auto }
 .narrow { max-width: 40rem }
-.eyebrow, .more, .masthead nav, .paging a { font: 600 .75rem/1.4 var(--sans); letter-spacing: .12em; text-transform: uppercase }
+.eyebrow, .more, .paging a { font: 600 .75rem/1.4 var(--sans); letter-spacing: .12em; text-transform: uppercase }
 .eyebrow { display: block; color: var(--accent) }
 .quiet { color: var(--soft) }
 .opening { padding-block: clamp(2rem, 6vw, 4.5rem) clamp(1.5rem, 4vw, 3rem) }
@@ -34,7 +34,7 @@ h2 { font-size: clamp(1.9rem, 3.6vw, 2.75rem) }
 .masthead { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 0 2rem; padding-top: 1rem; border-bottom: 1px solid var(--line) }
 .brand { display: inline-flex; align-items: center; gap: .6rem; min-height: 44px; font-size: 1.5rem; letter-spacing: -.01em; text-decoration: none }
 .brand svg { width: 2.1rem; margin-top: -.4rem; color: var(--accent) }
-.masthead nav { display: flex; flex-wrap: wrap; column-gap: clamp(1rem, 2.4vw, 2rem); font-size: clamp(.6875rem, 1.2vw, .75rem); letter-spacing: .09em }
+.masthead nav { display: flex; flex-wrap: wrap; column-gap: clamp(.9rem, 2.4vw, 2rem); font-size: clamp(1rem, 1.6vw, 1.125rem) }
 .masthead nav a, .more { display: inline-flex; align-items: center; min-height: 44px; text-decoration: none }
 .masthead [aria-current] { color: var(--accent) }
 
@@ -76,7 +76,7 @@ article h1 { font-size: clamp(2.25rem, 5.4vw, 3.75rem) }
 .prose blockquote { margin-block: 1.6em; padding-inline-start: 1.25rem; border-inline-start: 2px solid var(--accent); font-size: 1.45rem; line-height: 1.35 }
 .prose hr { width: 4rem; margin: 2.5rem auto; border: 0; border-top: 1px solid var(--accent) }
 .prose figure { margin-block: 2rem }
-.prose table { width: 100%; border-collapse: collapse; font-size: 1.0625rem; font-variant-numeric: tabular-nums }
+.prose table { width: 100%; overflow-wrap: break-word; border-collapse: collapse; font-size: 1.0625rem; font-variant-numeric: tabular-nums }
 .prose :is(th, td) { padding: .75rem 1rem .65rem 0; border-bottom: 1px solid var(--line); text-align: start; vertical-align: top }
 .prose th { font-weight: 600 }
 .prose table:has(tr > :nth-child(4)) { display: block; overflow-x: auto; overflow-wrap: normal }

@@ -15,6 +15,7 @@ import type { Services } from '../services.ts';
 import type { Edition } from './editions.ts';
 
 const EXCERPT_CHARACTERS = 160;
+const EXCERPT_SOURCE_CHARACTERS = 10_000;
 const CENTRE = { x: 0.5, y: 0.5 };
 
 type Source = Pick<RecordRow, 'id' | 'values' | 'updatedAt'>;
@@ -30,7 +31,8 @@ const textAt = (values: Values, key: string) => {
 };
 
 function excerptOf(html: string): string {
-  const text = textOfHtml(html.replace(/<(figure|table|h[1-6])\b[^]*?<\/\1>/g, '')).replace(/\s+/g, ' ');
+  const prose = html.slice(0, EXCERPT_SOURCE_CHARACTERS).replace(/<(figure|table|h[1-6])\b[^]*?(<\/\1>|$)/g, '');
+  const text = textOfHtml(prose).replace(/\s+/g, ' ');
   const characters = [...text.trim().slice(0, 2 * EXCERPT_CHARACTERS + 1)];
   if (characters.length <= EXCERPT_CHARACTERS) return characters.join('');
   const start = characters.slice(0, EXCERPT_CHARACTERS).join('');

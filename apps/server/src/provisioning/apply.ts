@@ -1,14 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Company } from '@cms/contract/info';
 import type { Queries } from '../db/db.ts';
-import { Refusal } from '../http/refusal.ts';
 import { noteSectionsChange } from '../projects/sections.ts';
 import type { Settings } from '../settings.ts';
-import { createInvitation } from '../users/invitations.ts';
-import { issuePasswordLink } from '../users/passwordLinks.ts';
-import { seatsUsed, usersOf } from '../users/store.ts';
+import { seatsUsed } from '../users/store.ts';
 import { applySections, type Switches } from './applySections.ts';
 import { faultAt } from './faults.ts';
+import { inviteAdministrator } from './firstAdministrator.ts';
 import { createMissingItems } from './fixedItems.ts';
 import type { ProjectFile } from './projectSchema.ts';
 
@@ -38,6 +36,7 @@ async function storeProject(trx: Queries, file: ProjectFile, report: string[]): 
     // Feeds show the name and the site's address.
     await noteSectionsChange(trx, stored.id);
     report.push("Updated the project's name, addresses or licence.");
+    if (domain !== stored.domain) report.push(`  Mailboxes now end in @${domain}, and no longer in @${stored.domain}.`);
   }
   return stored.id;
 }
@@ -65,30 +64,6 @@ async function storeDetails(trx: Queries, projectId: string, file: ProjectFile, 
   if (!differs(stored, row)) return [];
   await trx.updateTable('projectDetails').set(row).where('projectId', '=', projectId).execute();
   return ['Saved the company data, legal texts, manual and webhook.'];
-}
-
-/** Only while the project has no active administrator: after that, its users are the client's business. */
-async function inviteAdministrator(trx: Queries, settings: Settings, projectId: string, file: ProjectFile) {
-  const admins = await usersOf(trx, projectId).select(['id', 'email', 'status']).where('role', '=', 'admin').execute();
-  if (admins.some(({ status }) => status === 'active')) return [];
-  if (!file.administrator) return ['Nobody can sign in yet: add an administrator to the file.'];
-
-  const { email } = file.administrator;
-  const invited = admins.filter(({ status }) => status === 'invited');
-  // An address that the file no longer names was probably mistyped, and its link must not stay open.
-  for (const { id } of invited.filter((admin) => admin.email !== email))
-    await trx.updateTable('users').set({ status: 'disabled' }).where('id', '=', id).execute();
-  const known = admins.find((admin) => admin.email === email);
-  if (known) await trx.updateTable('users').set({ status: 'invited' }).where('id', '=', known.id).execute();
-  try {
-    const { link, expiresAt } = await (known
-      ? issuePasswordLink(trx, settings, known.id)
-      : createInvitation(trx, settings, { ...file.administrator, projectId, role: 'admin' }));
-    const replaces = known ? ', and replaces the earlier one' : '';
-    return [`Send this invitation to ${email}. It works once, until ${expiresAt.slice(0, 10)}${replaces}:`, link];
-  } catch (error) {
-    throw error instanceof Refusal ? faultAt(['administrator', 'email'], error.message) : error;
-  }
 }
 
 /** Makes the project what the file says, without destroying anything that its users have stored or chosen. */
