@@ -1,7 +1,5 @@
 import { recordName, type Section } from '@cms/contract/sections';
-import { valueAt } from '@cms/contract/values';
-import { Card } from '@/components/Card';
-import { FieldValue } from '@/components/fields/FieldValue';
+import { FieldValues } from '@/components/fields/FieldValues';
 import { QueryState } from '@/components/QueryState';
 import { RecordMenu } from '@/components/records/RecordMenu';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -26,16 +24,7 @@ export function RecordView({ section, recordId }: { section: Section; recordId: 
       <QueryState query={query}>
         {({ values, related, updatedAt, updatedByName }) => (
           <>
-            <Card divided>
-              {section.schema.map((field) => (
-                <FieldValue
-                  key={field.key}
-                  field={field}
-                  value={valueAt(values, field.key)}
-                  relatedName={related?.[field.key]}
-                />
-              ))}
-            </Card>
+            <FieldValues fields={section.schema} values={values} related={related} />
             <Text variant="caption">
               Last changed {formatDateTime(updatedAt)}
               {updatedByName ? ` by ${updatedByName}` : ''}
