@@ -20,8 +20,9 @@ const SOURCE = `(() => {
       since = since || performance.now()
     };
   history.pushState = (...args) => { push.apply(history, args); look() };
-  for (const name of ['visibilitychange', 'popstate', 'pageshow']) addEventListener(name, look);
-  addEventListener('pagehide', () => { pause(); path = '' });
+  for (const name of ['visibilitychange', 'popstate']) addEventListener(name, look);
+  addEventListener('pagehide', pause);
+  addEventListener('pageshow', (event) => { if (event.persisted) { path = ''; look() } });
   look()
 })()`;
 

@@ -1,0 +1,11 @@
+import { MailboxesScreen } from '@/components/mailboxes/MailboxesScreen';
+import { WithSection } from '@/components/WithSection';
+import { useSectionOfType } from '@/stores/manifest';
+
+export default function MailboxesRoute() {
+  return (
+    <WithSection id={useSectionOfType('mailboxes')?.id ?? ''}>
+      {(section) => <MailboxesScreen section={section} />}
+    </WithSection>
+  );
+}

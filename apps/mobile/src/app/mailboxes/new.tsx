@@ -1,0 +1,7 @@
+import { NewMailboxScreen } from '@/components/mailboxes/NewMailboxScreen';
+import { WithSection } from '@/components/WithSection';
+import { useSectionOfType } from '@/stores/manifest';
+
+export default function NewMailboxRoute() {
+  return <WithSection id={useSectionOfType('mailboxes')?.id ?? ''}>{() => <NewMailboxScreen />}</WithSection>;
+}

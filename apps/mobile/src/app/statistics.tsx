@@ -1,0 +1,9 @@
+import { StatsScreen } from '@/components/stats/StatsScreen';
+import { WithSection } from '@/components/WithSection';
+import { useSectionOfType } from '@/stores/manifest';
+
+export default function StatsRoute() {
+  return (
+    <WithSection id={useSectionOfType('stats')?.id ?? ''}>{(section) => <StatsScreen section={section} />}</WithSection>
+  );
+}
