@@ -28,7 +28,15 @@ test('the same project again changes nothing, however the file was saved', async
   const typed = EXAMPLE.replace('zoe@nunez.example', 'Zoe@Nunez.Example')
     .replace('type: data', 'type: Data')
     .replaceAll(': true', ': Yes');
-  for (const text of [EXAMPLE, `\ufeff${EXAMPLE.replaceAll('\n', '\r\n')}`, EXAMPLE.normalize('NFD'), asJson, typed])
+  const pasted = EXAMPLE.replace(/^ +|(?<=:) /gm, (spaces) => '\u00a0'.repeat(spaces.length));
+  for (const text of [
+    EXAMPLE,
+    `\ufeff${EXAMPLE.replaceAll('\n', '\r\n')}`,
+    EXAMPLE.normalize('NFD'),
+    asJson,
+    typed,
+    pasted,
+  ])
     expect(await applyText(cms, text)).toContain('already as the file says');
   expect(await snapshot(cms)).toEqual(before);
 });

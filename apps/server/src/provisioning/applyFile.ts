@@ -16,7 +16,10 @@ async function readText(path: string): Promise<string> {
   const text = new TextDecoder().decode(bytes);
   const damaged = text.split('\n').findIndex((line) => line.includes('\ufffd') || line.includes('\0'));
   if (damaged >= 0) throw new ProjectFileError(`${path}:${damaged + 1}: This is not UTF-8. Save the file as UTF-8`);
-  return text.replace(/\r\n?/g, '\n');
+  if (!text.trim()) throw new ProjectFileError(`${path}: This file is empty`);
+  // Text copied from a web page brings no-break spaces into the indentation and after keys, where YAML takes them for words.
+  const spacing = /^[ \u00a0-]+|:\u00a0+/gm;
+  return text.replace(/\r\n?/g, '\n').replace(spacing, (found) => found.replaceAll('\u00a0', ' '));
 }
 
 /** Where a place begins in the text. For one that is missing, where the nearest one around it does. */
@@ -64,7 +67,7 @@ export async function applyProjectFile({ db, settings }: Services, path: string)
   };
   // One slip of syntax sets off many errors, and only the first is sure.
   const [slip] = document.errors;
-  if (slip) throw refusal([{ offset: slip.pos[0], text: slip.message }]);
+  if (slip) throw refusal([{ offset: slip.pos[0], text: `This is not valid YAML or JSON: ${slip.message}` }]);
 
   try {
     const project = parseProject(document);

@@ -1,11 +1,11 @@
 import { domainToASCII } from 'node:url';
 import { companySchema, legalTextSchema } from '@cms/contract/info';
-import { emailSchema, optionalTextSchema, requiredTextSchema } from '@cms/contract/text';
+import { emailSchema, optionalTextSchema } from '@cms/contract/text';
 import { personNameSchema } from '@cms/contract/users';
 import * as z from 'zod';
 import { holdsRecords } from '../records/stored.ts';
 import { repeatsIn, reporterFor, type Report } from './faults.ts';
-import { addressPartSchema, numberSchema, webAddressSchema, wordSchema } from './scalars.ts';
+import { addressPartSchema, lineSchema, numberSchema, webAddressSchema, wordSchema } from './scalars.ts';
 import { sectionEntrySchema, type SectionEntry } from './sectionSchema.ts';
 
 const timeZoneSchema = z
@@ -47,13 +47,13 @@ function checkSections(sections: SectionEntry[], report: Report): void {
 
 export const projectFileSchema = z.strictObject({
   key: addressPartSchema(50),
-  name: requiredTextSchema(200),
+  name: lineSchema(200),
   domain: domainSchema,
   siteUrl: siteUrlSchema.optional(),
   timeZone: timeZoneSchema,
-  providerContact: requiredTextSchema(200),
+  providerContact: lineSchema(200),
   licence: z.strictObject({
-    plan: requiredTextSchema(100),
+    plan: lineSchema(100),
     expires: z.string().trim().pipe(z.iso.date('Write a date that exists, as YYYY-MM-DD')),
     seats: numberSchema(z.number().int('Write a whole number').min(1, 'At least 1').max(100_000, 'At most 100000')),
   }),

@@ -1,4 +1,5 @@
 import { readNumber } from '@cms/contract/numbers';
+import { requiredTextSchema } from '@cms/contract/text';
 import * as z from 'zod';
 
 // The file's scalars arrive as text, so that 0123 stays a VAT number and `no` stays a word. These give them their type.
@@ -17,6 +18,8 @@ export function numberSchema(rule: z.ZodNumber) {
     return z.NEVER;
   }, rule);
 }
+
+export const lineSchema = (max: number) => requiredTextSchema(max).overwrite((text) => text.replace(/\s+/g, ' '));
 
 export const wordSchema = z.string().trim().toLowerCase();
 

@@ -3,19 +3,18 @@ import { publicItemSchema } from '@cms/contract/delivery';
 import { fieldTypes, type Field } from '@cms/contract/fields';
 import { limits } from '@cms/contract/limits';
 import { fieldsOf, sectionTypes } from '@cms/contract/sections';
-import { requiredTextSchema } from '@cms/contract/text';
 import * as z from 'zod';
 import { slotsOf } from '../records/slots.ts';
 import { holdsRecords } from '../records/stored.ts';
 import { repeatsIn, reporterFor, type Report } from './faults.ts';
-import { addressPartSchema, choiceSchema, flagSchema, numberSchema } from './scalars.ts';
+import { addressPartSchema, choiceSchema, flagSchema, lineSchema, numberSchema } from './scalars.ts';
 
 const RESERVED_SECTION_KEYS = ['media', 'preview', 'visits'];
 const RESERVED_FIELD_KEYS = ['createdAt', 'prototype', ...Object.getOwnPropertyNames(Object.prototype)];
 const RESERVED_IN_CONTENT = [...contentKeys, ...Object.keys(publicItemSchema.shape)];
 const USUAL_COLUMNS = 3;
 
-const labelSchema = requiredTextSchema(100);
+const labelSchema = lineSchema(100);
 
 function checkField({ type, options, max, relationSection, filterable }: Field, report: Report): void {
   if (type === 'select' && !options?.length) report(['options'], 'A select field needs at least one option');

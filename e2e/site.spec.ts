@@ -1,0 +1,25 @@
+import { createRequire } from 'node:module';
+import { readFileSync } from 'node:fs';
+import { expect, test } from './support/demo.ts';
+
+const axe = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'utf8');
+
+test("the demo's site loads every photo, fits a small phone and has no accessibility faults", async ({
+  page,
+  siteUrl,
+}) => {
+  const errors: string[] = [];
+  page.on('console', (message) => void (message.type() === 'error' && errors.push(message.text())));
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  for (const path of ['/', '/news', '/news/the-aurora-is-back-on-the-water', '/rooms', '/gallery', '/documents']) {
+    await page.goto(siteUrl + path);
+    await page.evaluate(() =>
+      Promise.all([...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode())),
+    );
+    expect(await page.evaluate(() => document.documentElement.scrollWidth), path).toBe(320);
+    await page.evaluate(axe);
+    expect(await page.evaluate('axe.run().then(({ violations }) => violations.map(({ id }) => id))'), path).toEqual([]);
+  }
+  expect(errors).toEqual([]);
+});
