@@ -41,6 +41,9 @@ export function requireSendable(sizeBytes: number): void {
 export const formatOfCopy = (name: string): Format =>
   (Object.keys(formats) as Format[]).find((format) => name.endsWith(`.${formats[format].ending}`)) ?? 'jpeg';
 
+export const formatOfMime = (mime: string): Format =>
+  (Object.keys(formats) as Format[]).find((format) => formats[format].mime === mime) ?? 'jpeg';
+
 export interface Size {
   width: number;
   height: number;
@@ -58,7 +61,7 @@ export const withoutEnding = (name: string) => name.replace(/\.(jpe?g|png|hei[cf
 /** The name that the file will have once stored, where every HEIC is a JPEG. */
 export function storedName(name: string, format: Format): string {
   const { ending } = formats[format === 'heic' ? 'jpeg' : format];
-  const plain = tidy(name.replace(/[/\\\n]/g, ' '));
+  const plain = tidy(name.replace(/[/\\\r\n]/g, ' '));
   const stem = withoutEnding(plain);
   const given = plain.slice(stem.length + 1);
   const kept = given.toLowerCase().replace('jpeg', 'jpg') === ending ? given : ending;

@@ -1,7 +1,7 @@
 import { registerSessionPart } from '@/session/parts';
 import { currentUserId } from '@/stores/session';
 import { filePath, type FileRef } from './addresses';
-import { formats } from './formats';
+import { formatOfMime, formats } from './formats';
 import { discard, download } from './localFile';
 import { openShelf } from './shelf';
 import { forgetThumbnails } from './thumbnails';
@@ -31,7 +31,7 @@ async function trim(shelf: Shelf) {
 /** The address of the file's bytes on this device, fetched once and then there offline too. */
 export async function localCopy(file: FileRef & { mime: string }, width?: number): Promise<string> {
   const shelf = openShelf('opened', currentUserId() ?? '');
-  const ending = Object.values(formats).find(({ mime }) => mime === file.mime)?.ending;
+  const { ending } = formats[formatOfMime(file.mime)];
   const name = `${file.id}-${file.version}-${width ?? 'whole'}.${ending}`;
   const kept = await shelf.find(name).catch(() => undefined);
   if (kept) return kept;

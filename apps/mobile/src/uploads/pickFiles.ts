@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { toast } from '@/components/toast';
+import { dismissToast, toast } from '@/components/toast';
 import { registerSessionPart } from '@/session/parts';
 import { currentManifest } from '@/stores/manifest';
 import { enqueue } from './enqueue';
@@ -27,6 +27,7 @@ export const usePicker = create<{ open?: PickerStep }>(() => ({}));
 
 function openStep(open?: PickerStep) {
   usePicker.getState().open?.answer();
+  if (open) dismissToast();
   usePicker.setState({ open });
 }
 

@@ -170,7 +170,7 @@ export function createQueue(ports: QueuePorts) {
   };
   const unsubscribe = rows.subscribe(follow);
   follow();
-  void sweep().catch(() => undefined);
+  const swept = sweep().catch(() => undefined);
 
   return {
     refresh,
@@ -180,6 +180,8 @@ export function createQueue(ports: QueuePorts) {
     async add(file: Pick<UploadRow, 'id' | 'name' | 'sectionId'>, uri: string, format: Format) {
       const { kind, ending } = formats[format];
       const copy = `${file.id}.${ending}`;
+      // A picked file may keep its old date on the shelf, where the sweep would take it for a leftover.
+      await swept;
       const addedAt = Math.max(Date.now(), (known.at(-1)?.addedAt ?? 0) + 1);
       await shelf.put(copy, uri);
       await rows.put(file.id, { ...file, kind, copy, addedAt, stage: kind === 'photo' ? 'picked' : 'ready' });

@@ -18,8 +18,6 @@ async function deliver(request: { method: string; url: string; params?: object }
     api.request<StoredFile | undefined>({
       ...request,
       data: formWith(file.uri, file.name, formats[file.format].mime),
-      // Without it, axios labels the form as URL-encoded on Android.
-      headers: { 'Content-Type': 'multipart/form-data' },
       timeout: 0,
       signal,
       onUploadProgress: ({ progress }) => onProgress(progress ?? 0),

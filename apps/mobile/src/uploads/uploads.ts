@@ -5,7 +5,7 @@ import { deviceTable } from '@/device/deviceTable';
 import { otherTabs } from '@/device/tabs';
 import { formatCount } from '@/lib/format';
 import { api } from '@/services/api';
-import { noteNewFile, refreshFileLists } from '@/services/files';
+import { listedFile, noteNewFile, refreshFileLists } from '@/services/files';
 import { probeServer } from '@/services/http';
 import { reloadManifest } from '@/services/manifest';
 import { problemOf } from '@/services/problem';
@@ -39,10 +39,12 @@ export const isOnItsWay = ({ status }: Upload) => status === 'waiting' || status
 function show(all: Upload[]) {
   const before = useUploads.getState();
   const ids = new Set(all.map(({ id }) => id));
-  const left = before.all.filter((upload) => isOnItsWay(upload) && !ids.has(upload.id)).length;
+  const left = before.all.filter((upload) => isOnItsWay(upload) && !ids.has(upload.id));
+  const arrived = before.arrived + left.length;
   const busy = all.some(isOnItsWay);
-  useUploads.setState({ loaded: true, all, arrived: busy ? before.arrived + left : 0 });
-  if (!busy && before.arrived + left > 0) refreshFileLists();
+  useUploads.setState({ loaded: true, all, arrived: busy ? arrived : 0 });
+  // What this tab sends is put straight into the grid. What another tab sent has to be asked for.
+  if (busy ? left.some(({ id }) => !listedFile(id)) : arrived > 0) refreshFileLists();
 }
 
 async function send(row: UploadRow, uri: string, transfer: Transfer) {

@@ -1,6 +1,6 @@
 import { isPhoto } from '@cms/contract/files';
 import { useQuery } from '@tanstack/react-query';
-import { formatOfCopy, formats } from './formats';
+import { formatOfCopy, formatOfMime, formats, storedName } from './formats';
 import type { OpenedFile } from './handOver';
 import { localCopy } from './openedFiles';
 import { useUpload } from './uploads';
@@ -20,8 +20,10 @@ export function useOpenedFile(id: string) {
   });
 
   let opened: OpenedFile | undefined;
-  if (upload?.uri) opened = { uri: upload.uri, name: upload.name, mime: formats[formatOfCopy(upload.name)].mime };
-  else if (file && bytes.data) opened = { uri: bytes.data, name: file.name, mime: file.mime };
+  if (upload?.uri)
+    opened = { uri: upload.uri, name: upload.name, mime: formats[formatOfCopy(upload.name.toLowerCase())].mime };
+  else if (file && bytes.data)
+    opened = { uri: bytes.data, name: storedName(file.name, formatOfMime(file.mime)), mime: file.mime };
 
   const { error, fetchStatus, refetch } = file ? bytes : facts;
   return {

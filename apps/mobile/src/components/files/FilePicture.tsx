@@ -47,6 +47,7 @@ export function FilePicture(props: FilePictureProps) {
   const pixels = width * Math.min(PixelRatio.get(), SHARPEST);
   const thumbnail = useThumbnail(!upload && file?.hasThumbnail ? filePath(file, { width: pixels }) : undefined);
   const local = upload?.kind === 'photo' && upload.uri ? { uri: upload.uri } : undefined;
+  const seeThrough = fit === 'cover' && file?.mime === 'image/png' && thumbnail.source !== undefined;
   const icon = iconFor(props);
   const position = fit === 'cover' ? positionOf(file) : 'center';
 
@@ -67,7 +68,7 @@ export function FilePicture(props: FilePictureProps) {
         cachePolicy={local ? 'memory' : 'memory-disk'}
         recyclingKey={id}
         transition={duration.small}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, seeThrough && styles.backdrop]}
       />
       {upload && upload.status !== 'cancelled' && !props.unmarked && <UploadMark upload={upload} />}
     </View>
@@ -89,6 +90,8 @@ function UploadMark({ upload }: { upload: Upload }) {
 
 const useStyles = makeStyles((colors) => ({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden', backgroundColor: colors.inset },
+  // A middle tone, on which a black logo and a white one both show.
+  backdrop: { backgroundColor: colors.outline },
   refused: { position: 'absolute', padding: space.xs, borderRadius: space.lg, backgroundColor: colors.raised },
   progress: {
     position: 'absolute',

@@ -43,7 +43,7 @@ export function FileViewer({ fileId }: { fileId: string }) {
       return <EmptyState icon="close-circle-outline" title="The upload was cancelled" />;
     if (kind === 'photo') {
       const size = file?.width && file.height ? { width: file.width, height: file.height } : undefined;
-      const photo = { label: file?.alt || name, size, uri: opened?.uri };
+      const photo = { label: file?.alt || name, size, uri: opened?.uri, seeThrough: file?.mime === 'image/png' };
       return (
         <Stage>
           {(stage) => (

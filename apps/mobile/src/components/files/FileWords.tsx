@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { TextField } from '@/components/TextField';
 import { ValueRow } from '@/components/ValueRow';
-import { withoutEnding } from '@/uploads/formats';
+import { formatOfMime, storedName, withoutEnding } from '@/uploads/formats';
 
 const WORDS = {
   name: { action: 'Rename', label: 'Name', schema: fileNameSchema, hint: 'Links to the file keep working.' },
@@ -40,7 +40,8 @@ export function FileWords({ file, canEdit }: { file: StoredFile; canEdit: boolea
   async function save() {
     const parsed = schema.safeParse(text);
     if (!parsed.success) return setError(parsed.error.issues[0]?.message);
-    if (!(await update.run({ [word]: parsed.data }))) return;
+    const change = word === 'name' ? { name: storedName(parsed.data, formatOfMime(file.mime)) } : { alt: parsed.data };
+    if (!(await update.run(change))) return;
     type(undefined);
     setEditing(undefined);
   }

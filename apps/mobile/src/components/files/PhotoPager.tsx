@@ -8,6 +8,7 @@ import { FileImage } from '@/components/files/FileImage';
 import { clamp, fitted, indexAfterSwipe, withinStage, ZOOM, zoomedAbout } from '@/components/files/zoom';
 import { easeOut } from '@/theme/motion';
 import { space } from '@/theme/tokens';
+import { usePalette } from '@/theme/usePalette';
 import type { Size } from '@/uploads/formats';
 
 interface PhotoPagerProps {
@@ -16,7 +17,7 @@ interface PhotoPagerProps {
   onIndex: (index: number) => void;
   stage: Size;
   /** Of the photo at `index`. Its whole bytes cover its thumbnail once they are on the device. */
-  photo: { label: string; size: Size | undefined; uri: string | undefined };
+  photo: { label: string; size: Size | undefined; uri: string | undefined; seeThrough: boolean };
 }
 
 const PREVIEW_WIDTH = 300;
@@ -24,6 +25,7 @@ const RESISTANCE = 0.3;
 
 /** Pinch and double-tap zoom. A drag moves a zoomed photo, and otherwise leads to the next one. */
 export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProps) {
+  const { outline } = usePalette();
   const { width, height } = stage;
   const picture = fitted(photo.size ?? stage, stage);
   const count = ids.length;
@@ -95,6 +97,9 @@ export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProp
                 {...(current && { accessible: true, role: 'img', 'aria-label': photo.label })}
                 style={[styles.slide, { left: (first + offset) * step, width, height }, current && zooming]}
               >
+                {current && photo.uri && photo.seeThrough ? (
+                  <View style={[picture, { backgroundColor: outline }]} />
+                ) : null}
                 <FileImage fileId={id} width={PREVIEW_WIDTH} fit="contain" unmarked style={styles.picture} />
                 {current && photo.uri ? (
                   <Image
@@ -118,6 +123,6 @@ export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProp
 const styles = StyleSheet.create({
   window: { position: 'absolute', inset: 0, overflow: 'hidden' },
   strip: { flex: 1, pointerEvents: 'none' },
-  slide: { position: 'absolute', top: 0 },
+  slide: { position: 'absolute', top: 0, alignItems: 'center', justifyContent: 'center' },
   picture: { position: 'absolute', inset: 0, backgroundColor: 'transparent' },
 });

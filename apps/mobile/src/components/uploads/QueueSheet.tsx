@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { dismissToast } from '@/components/toast';
 import { useQueueSummary } from '@/components/uploads/useQueueSummary';
 import { formatCount } from '@/lib/format';
 import { registerSessionPart } from '@/session/parts';
@@ -20,7 +21,12 @@ const ROWS_SHOWN = 30;
 
 const useQueueSheet = create(() => ({ open: false }));
 const close = () => useQueueSheet.setState({ open: false });
-export const openQueueSheet = () => useQueueSheet.setState({ open: true });
+
+export function openQueueSheet(): void {
+  // A refusal's toast would lie over the row that says the same.
+  dismissToast();
+  useQueueSheet.setState({ open: true });
+}
 
 registerSessionPart('queueSheet', { onEnd: close });
 
