@@ -26,16 +26,18 @@ export function usePreview({ section, recordId, record, work, form }: RecordEdit
     return (await api.post<Preview>('/previews', body)).data;
   }
 
-  async function start(use: (preview: Promise<Preview | null>) => Promise<boolean>) {
+  async function start(show: (preview: Promise<Preview | null>) => Promise<boolean>) {
     if (!work || busy || !requireOnline()) return;
     setBusy(true);
-    const preview = request(work)
+    // Opening a tab can hold up the page, so that goes first, and the editor is asked for its text afterwards.
+    const preview = Promise.resolve(work)
+      .then(request)
       .catch((error: unknown) => {
         reportFailure(error, form);
         return null;
       })
       .finally(() => setBusy(false));
-    if (!(await use(preview))) setOffered(await preview);
+    if (!(await show(preview))) setOffered(await preview);
   }
 
   return {

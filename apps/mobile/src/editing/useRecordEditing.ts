@@ -72,7 +72,7 @@ export function useRecordEditing({ section, recordId, isNew }: EditingTarget) {
   async function discard(): Promise<void> {
     if (!work || (hasPending && !requireOnline())) return;
     const message = exists
-      ? 'It goes back to how it was last saved for everyone.'
+      ? 'The form goes back to the version that everyone else sees.'
       : 'It has not been saved anywhere else.';
     const title = exists ? 'Discard your changes?' : 'Discard this draft?';
     if (!(await confirm({ title, message, confirmLabel: 'Discard', danger: true }))) return;

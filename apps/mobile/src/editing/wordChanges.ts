@@ -1,7 +1,5 @@
 import type { Field } from '@cms/contract/fields';
-import { readHtml } from '@cms/contract/html/read';
-import { textOf } from '@cms/contract/html/walk';
-import { diffWordsWithSpace } from 'diff';
+import { diffWordsWithSpace } from 'diff/lib/diff/word.js';
 
 export interface Passage {
   kind: 'same' | 'added' | 'removed';
@@ -12,8 +10,17 @@ export interface Passage {
 const MAX_EDITS = 1500;
 const CONTEXT_CHARACTERS = 60;
 
-export const wordsOf = (field: Field, text: string): string =>
-  field.type === 'richtext' ? textOf(readHtml(text).blocks, '\n') : text;
+const CHARACTERS: Record<string, string> = { amp: '&', lt: '<', gt: '>', nbsp: ' ' };
+
+/** Rich text is stored in one fixed form, which spares the app's first download an HTML parser. */
+export function wordsOf(field: Pick<Field, 'type'>, text: string): string {
+  if (field.type !== 'richtext') return text;
+  return text
+    .replace(/<\/?(?:a|strong|em|u|s|sub|sup)(?: [^>]*)?>/g, '')
+    .replace(/(?:<[^>]*>)+/g, '\n')
+    .replace(/&(amp|lt|gt|nbsp);/g, (entity, name: string) => CHARACTERS[name] ?? entity)
+    .trim();
+}
 
 function shorten(text: string, isFirst: boolean, isLast: boolean): string {
   if (text.length <= 3 * CONTEXT_CHARACTERS) return text;

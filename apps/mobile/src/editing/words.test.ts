@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { fileIdsOf } from './fileIds';
 import { statusOf } from './outcomeWords';
 import { restorable, summary } from './revisions';
-import { wordChanges } from './wordChanges';
+import { wordChanges, wordsOf } from './wordChanges';
 
 const content = { body: true, cover: 'optional', dated: true, ordered: false, fixed: false } as const;
 const fields = contentFields(content);
@@ -17,6 +17,12 @@ test('A change in a long text is shown with a little of what stands around it', 
     { kind: 'added', text: 'stew' },
   ]);
   expect(passages.map(({ text }) => text).join('').length).toBeLessThan(150);
+});
+
+test('A body is compared by its words, a block to a line', () => {
+  const body =
+    '<h2>B&amp;<em>B</em></h2><ul><li>1 &lt; 2</li></ul><figure><img alt="a &gt; b"><figcaption>Lake</figcaption></figure>';
+  expect(wordsOf({ type: 'richtext' }, body)).toBe('B&B\n1 < 2\nLake');
 });
 
 test('A rewritten phrase is one change', () => {

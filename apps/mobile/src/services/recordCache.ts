@@ -66,6 +66,7 @@ export function showOrder(sectionId: string, ordered: StoredRecord[]): void {
 
 export function hideRecord(sectionId: string, id: string): void {
   editLists(recordKeys.lists(sectionId), (items) => items.filter((item) => item.id !== id));
-  queryClient.removeQueries({ queryKey: recordKeys.one(sectionId, id) });
+  // Its screen is still open, and would at once ask for a record that had been taken from under it.
+  void queryClient.invalidateQueries({ queryKey: recordKeys.one(sectionId, id), refetchType: 'none' });
   readAgain(sectionId, id);
 }

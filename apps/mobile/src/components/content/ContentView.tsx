@@ -1,12 +1,10 @@
 import { recordName } from '@cms/contract/sections';
-import { valueAt } from '@cms/contract/values';
 import { StyleSheet, View } from 'react-native';
-import { Card } from '@/components/Card';
 import { coverShape } from '@/components/content/CoverField';
 import { OnSiteCard } from '@/components/content/OnSiteCard';
 import { StatusBadge } from '@/components/content/StatusBadge';
 import { RichTextView } from '@/components/editor/RichTextView';
-import { FieldValue } from '@/components/fields/FieldValue';
+import { FieldValues } from '@/components/fields/FieldValues';
 import { FileImage } from '@/components/files/FileImage';
 import { QueryState } from '@/components/QueryState';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -50,18 +48,7 @@ export function ContentView({ section, recordId }: { section: ContentSection; re
                 {typeof publishAt === 'string' && <Text variant="label">{describeDay(publishAt, timeZone)}</Text>}
               </View>
               {typeof body === 'string' && <RichTextView html={body} label="Body" />}
-              {section.schema.length > 0 && (
-                <Card divided>
-                  {section.schema.map((field) => (
-                    <FieldValue
-                      key={field.key}
-                      field={field}
-                      value={valueAt(values, field.key)}
-                      relatedName={related?.[field.key]}
-                    />
-                  ))}
-                </Card>
-              )}
+              <FieldValues fields={section.schema} {...{ values, related }} />
               <OnSiteCard {...{ section, status, values }} />
             </>
           );

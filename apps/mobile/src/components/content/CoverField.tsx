@@ -61,9 +61,7 @@ export function CoverField({ control, section, recordId }: CoverFieldProps) {
           <IconWell name="image-outline" size={44} />
           <View style={styles.words}>
             <Text variant="row">{LABEL}</Text>
-            <Text variant="label" weight="400">
-              {required ? 'Take or choose the photo' : 'The picture that visitors see first'}
-            </Text>
+            <Text variant="note">{required ? 'Take or choose the photo' : 'The picture that visitors see first'}</Text>
           </View>
           <Icon name="add-circle" size={26} tone="accent" />
         </Touchable>

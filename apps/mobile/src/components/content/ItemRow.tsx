@@ -44,7 +44,7 @@ export function ItemRow({ section, record, now }: ItemProps) {
     >
       <View style={styles.facts}>
         <StatusBadge status={status} />
-        <Text variant="label" weight="400" tone={hasPending ? 'warning' : 'supporting'}>
+        <Text variant="note" tone={hasPending ? 'warning' : 'supporting'}>
           {hasPending ? PENDING : date()}
         </Text>
       </View>

@@ -70,7 +70,9 @@ function SortableRow({ section, record, index, isLast, height, dragging, onMove 
       <GestureDetector gesture={pan}>
         <View aria-hidden collapsable={false} testID={`Drag ${name}`} style={styles.handle}>
           <Icon name="reorder-two" size={24} tone={lifted ? 'accent' : 'faint'} />
-          <ItemPicture section={section} values={record.values} size={52} />
+          <View style={styles.picture}>
+            <ItemPicture section={section} values={record.values} size={52} />
+          </View>
         </View>
       </GestureDetector>
       <Text variant="row" numberOfLines={2} style={styles.name}>
@@ -117,5 +119,7 @@ const useStyles = makeStyles((colors) => ({
     paddingLeft: layout.gutter,
     paddingRight: space.md,
   },
+  // A browser would drag the image itself.
+  picture: { pointerEvents: 'none' },
   name: { flex: 1 },
 }));
