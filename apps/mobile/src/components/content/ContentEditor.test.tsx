@@ -45,11 +45,11 @@ const aRecord = (values: object, version = 1) => ({
 const bodyOf = (request: Request) => JSON.parse(request.data);
 async function type(label: string, text: string) {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await act(async () => void fireEvent.changeText(input, text));
 }
 async function press(name: string) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 const openEditor = (isNew = false) => renderInApp(<ContentEditor section={news} recordId="item" isNew={isNew} />);
 
