@@ -212,7 +212,7 @@ test('the picker offers the photos in Files as a cover, and shows a new one befo
   await expect.poll(() => drawnWidth(page.locator('body'))).toBeGreaterThan(200);
 
   Object.assign(cms.faults, { only: /^POST \/files/, failWith: 429 });
-  await button(page, /^Change/).click();
+  await button(page, /^Cover photo/).click();
   await choose(page, 'Photo library', [given('Dawn.jpg', await photo({ width: 999, height: 500 }))]);
   await expect.poll(() => drawnWidth(page.locator('body'))).toBe(999);
   expect(await storedNames(cms)).toEqual(['Lake.jpg', 'Menu.pdf']);

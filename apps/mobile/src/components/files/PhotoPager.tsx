@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { FileImage } from '@/components/files/FileImage';
 import { clamp, fitted, indexAfterSwipe, withinStage, ZOOM, zoomedAbout } from '@/components/files/zoom';
@@ -25,7 +25,6 @@ const RESISTANCE = 0.3;
 
 /** Pinch and double-tap zoom. A drag moves a zoomed photo, and otherwise leads to the next one. */
 export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProps) {
-  const { outline } = usePalette();
   const { width, height } = stage;
   const picture = fitted(photo.size ?? stage, stage);
   const count = ids.length;
@@ -80,43 +79,64 @@ export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProp
     });
 
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * step }] }));
-  const zooming = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
-  }));
   const first = Math.max(index - 1, 0);
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={styles.window}>
         <Animated.View style={[styles.strip, sliding]}>
-          {ids.slice(first, index + 2).map((id, offset) => {
-            const current = first + offset === index;
-            return (
-              <Animated.View
-                key={id}
-                {...(current && { accessible: true, role: 'img', 'aria-label': photo.label })}
-                style={[styles.slide, { left: (first + offset) * step, width, height }, current && zooming]}
-              >
-                {current && photo.uri && photo.seeThrough ? (
-                  <View style={[picture, { backgroundColor: outline }]} />
-                ) : null}
-                <FileImage fileId={id} width={PREVIEW_WIDTH} fit="contain" unmarked style={styles.picture} />
-                {current && photo.uri ? (
-                  <Image
-                    accessibilityLabel=""
-                    source={{ uri: photo.uri }}
-                    contentFit="contain"
-                    cachePolicy="none"
-                    allowDownscaling={photo.size === undefined}
-                    style={styles.picture}
-                  />
-                ) : null}
-              </Animated.View>
-            );
-          })}
+          {ids.slice(first, index + 2).map((id, offset) => (
+            <Slide
+              key={id}
+              id={id}
+              frame={{ left: (first + offset) * step, width, height }}
+              photo={first + offset === index ? photo : undefined}
+              zoom={{ scale, x, y }}
+            />
+          ))}
         </Animated.View>
       </View>
     </GestureDetector>
+  );
+}
+
+interface SlideProps {
+  id: string;
+  frame: Size & { left: number };
+  /** Undefined for a neighbour, which is never zoomed. */
+  photo: PhotoPagerProps['photo'] | undefined;
+  zoom: Record<'scale' | 'x' | 'y', SharedValue<number>>;
+}
+
+function Slide({ id, frame, photo, zoom: { scale, x, y } }: SlideProps) {
+  const { outline } = usePalette();
+  const current = photo !== undefined;
+  const zooming = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: current ? x.get() : 0 },
+      { translateY: current ? y.get() : 0 },
+      { scale: current ? scale.get() : 1 },
+    ],
+  }));
+  return (
+    <Animated.View
+      {...(photo && { accessible: true, role: 'img', 'aria-label': photo.label })}
+      style={[styles.slide, frame, zooming]}
+    >
+      {photo?.seeThrough && <View style={[fitted(photo.size ?? frame, frame), { backgroundColor: outline }]} />}
+      <FileImage fileId={id} width={PREVIEW_WIDTH} fit="contain" unmarked style={styles.picture} />
+      {photo?.uri ? (
+        <Image
+          accessibilityLabel=""
+          source={{ uri: photo.uri }}
+          contentFit="contain"
+          cachePolicy="none"
+          // A stored photo is small enough to keep whole for zooming; one still queued may be huge.
+          allowDownscaling={photo.size === undefined}
+          style={styles.picture}
+        />
+      ) : null}
+    </Animated.View>
   );
 }
 
