@@ -56,12 +56,13 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   } = props;
   const { bottom } = useSafeAreaInsets();
   const { scrollY, scrollerProps, refreshControl } = useScreenScroll(frame.onRefresh);
+  const hasItems = !!items?.length;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     // The list does not report a scroll that it made itself.
     scrollY.set(0);
-  }, [listKey, scrollY]);
+  }, [listKey, hasItems, scrollY]);
 
   return (
     <ScreenFrame wide={tileWidth !== undefined} {...frame} scrollY={scrollY}>
@@ -72,6 +73,8 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
         const cell = { paddingHorizontal: inset, paddingBottom: gap };
         return (
           <AnimatedList
+            // On the web, rows under another screen measure zero. A list that emptied there would never draw a row again.
+            key={Platform.OS === 'web' ? String(hasItems) : undefined}
             {...scrollerProps}
             // On the web, this setting would take the focus from the search field at every scroll.
             keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
