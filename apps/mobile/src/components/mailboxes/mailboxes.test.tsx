@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { aManifest, aSection } from '@test/fixtures';
 import { renderInApp, signIn } from '@test/render';
@@ -27,7 +27,10 @@ const mailbox = {
   },
 };
 const signInAsAdmin = (project = {}) => signIn(aManifest({ sections: [section], user: { role: 'admin' }, project }));
-const press = async (role: string, name: string) => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(role: string, name: string) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 test('the list shows quota use and the missing mail server, and no Create under an expired licence', async () => {
   stubServer({ 'GET /mailboxes': () => ({ items: [mailbox], total: 1, page: 1, mailServer: 'none' }) });

@@ -4,6 +4,9 @@ import { renderInApp, signIn } from '@test/render';
 import { stubServer } from '@test/server';
 import { StatsScreen } from '@/components/stats/StatsScreen';
 
+// The chart library starts timers that it never clears, and real ones would outlive the test.
+jest.useFakeTimers();
+
 const section = aSection({ key: 'stats', type: 'stats', level: 'read' });
 
 function statsOf(visitors: number[]) {

@@ -7,7 +7,7 @@ import { radius } from '@/theme/tokens';
 import { makeStyles, usePalette } from '@/theme/usePalette';
 
 export const PLOT_HEIGHT = 132;
-/** The library leaves this much free above its top line. */
+/** Free above the top line, for a mark on it. */
 export const HEADROOM = 10;
 const DOT = 8;
 
@@ -45,6 +45,8 @@ export function VisitsPlot({ days, chosen, top, width }: VisitsPlotProps) {
             {...{ width, spacing }}
             areaChart
             height={PLOT_HEIGHT}
+            // The library draws its lines one point above its axis.
+            yAxisExtraHeight={HEADROOM + 1}
             maxValue={top}
             noOfSections={AXIS_SECTIONS}
             thickness={2}
