@@ -16,7 +16,7 @@ export interface PageFrameHandle {
 
 export type PageState = { height: number | null; selection: SelectionState };
 
-const FLUSH_TIMEOUT_MS = 1000;
+const FLUSH_TIMEOUT_MS = 5000;
 const REMEMBERED_REPORTS = 20;
 
 /** The app's side of one editor page. It owns the text, so the page can die and start again at any time. */

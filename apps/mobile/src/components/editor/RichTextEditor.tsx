@@ -8,13 +8,14 @@ import { useCaretInView } from '@/components/editor/useCaretInView';
 import { usePageMessages } from '@/components/editor/usePageMessages';
 import { FieldFrame, type FieldFrameProps } from '@/components/FieldFrame';
 import { toast } from '@/components/toast';
-import { pickPdf, pickPhotos } from '@/editor/files';
 import { enterEditor, leaveEditor, openEditor, useActiveEditor } from '@/editor/openEditors';
 import { PageSession } from '@/editor/pageSession';
 import { idleSelection, type Command, type SelectionState } from '@/editor/protocol';
 import { formatCount } from '@/lib/format';
 import { cardSurface } from '@/theme/surfaces';
 import { makeStyles } from '@/theme/usePalette';
+import { pickFiles, type PickedFile } from '@/uploads/pickFiles';
+import { useRecoveredPick } from '@/uploads/recoveredPicks';
 
 interface RichTextEditorProps extends FieldFrameProps {
   /** Any value other than what the editor last reported replaces its text. */
@@ -23,6 +24,8 @@ interface RichTextEditorProps extends FieldFrameProps {
   onChange: (html: string) => void;
   /** The section that photos and PDFs are added for. */
   sectionId: string;
+  /** Lets a photo find its way here when Android ends the app while the camera is open. */
+  recordId?: string;
   placeholder?: string;
   minHeight?: number;
 }
@@ -34,6 +37,7 @@ export function RichTextEditor({
   value,
   onChange,
   sectionId,
+  recordId,
   placeholder = 'Write here…',
   minHeight = 160,
   ...frame
@@ -56,13 +60,18 @@ export function RichTextEditor({
   };
   const setLink = (target: LinkTarget, text: string) => closeSheet({ name: 'setLink', target, text });
   const linkToPdf = async (text: string) => {
-    const pdf = await pickPdf(sectionId);
-    if (pdf) setLink({ href: null, fileId: pdf.fileId }, text || pdf.title);
+    const [pdf] = await pickFiles({ kind: 'pdf', sectionId, title: 'Link to a PDF' });
+    if (pdf) setLink({ href: null, fileId: pdf.id }, text || pdf.name.replace(/(?!^)\.pdf$/i, ''));
   };
+  const insertPhotos = (files: PickedFile[]) => {
+    const photos = files.map(({ id, alt }) => ({ fileId: id, alt: alt ?? '' }));
+    session.run(photos.length > 0 ? { name: 'insertPhotos', photos } : { name: 'focus' });
+  };
+  const purpose = recordId && `text:${recordId}:${frame.label}`;
+  useRecoveredPick(purpose, insertPhotos);
   const addPhotos = async () => {
     session.send({ type: 'blur' });
-    const photos = await pickPhotos(sectionId);
-    session.run(photos.length > 0 ? { name: 'insertPhotos', photos } : { name: 'focus' });
+    insertPhotos(await pickFiles({ kind: 'photos', max: Infinity, sectionId, title: 'Add photos', purpose }));
   };
 
   usePageMessages(session, (message) => {

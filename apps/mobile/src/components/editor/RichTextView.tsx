@@ -1,5 +1,4 @@
 import type { LinkTarget } from '@cms/contract/html';
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { TextPage } from '@/components/editor/TextPage';
@@ -7,9 +6,10 @@ import { usePageMessages } from '@/components/editor/usePageMessages';
 import { toast } from '@/components/toast';
 import { addressInWords } from '@/editor/linkWords';
 import { PageSession } from '@/editor/pageSession';
+import { openFile } from '@/uploads/openFile';
 
 function openLink({ href, fileId }: LinkTarget): void {
-  if (href === null) router.push(`/file/${fileId}`);
+  if (href === null) openFile(fileId);
   else if (!/^(https?|mailto|tel):/i.test(href)) toast(`On your site, this leads to ${href}`);
   else Linking.openURL(href).catch(() => toast(`This device cannot open ${addressInWords(href)}`, { tone: 'error' }));
 }

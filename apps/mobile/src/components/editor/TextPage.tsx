@@ -11,7 +11,7 @@ import type { PageSettings } from '@/editor/protocol';
 import { palettes } from '@/theme/palette';
 import { layout } from '@/theme/tokens';
 import { useScheme } from '@/theme/usePalette';
-import { pictureDataUri } from '@/editor/files';
+import { pictureDataUri } from '@/uploads/pictures';
 
 interface TextPageProps extends Omit<PageSettings, 'look'> {
   session: PageSession;

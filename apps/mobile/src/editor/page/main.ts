@@ -1,5 +1,5 @@
 import type { Editor } from '@tiptap/core';
-import { EditorState } from '@tiptap/pm/state';
+import { EditorState, Selection } from '@tiptap/pm/state';
 import type { HostMessage, PageSettings } from '../protocol';
 import { ChangeReporter } from './changes';
 import { describePhoto, runCommand } from './commands';
@@ -70,7 +70,7 @@ class Page {
     }
     const doc = documentOf(html, schema);
     // A new state, so that Undo cannot reach back into the text that was replaced.
-    view.updateState(EditorState.create({ doc, plugins: state.plugins }));
+    view.updateState(EditorState.create({ doc, selection: Selection.atEnd(doc), plugins: state.plugins }));
     this.changes = new ChangeReporter({ html, edition, doc });
     this.tellHeight();
     this.tellSelectionSoon();
