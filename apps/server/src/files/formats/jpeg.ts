@@ -13,7 +13,9 @@ function isPicture(marker: number, length: number): boolean {
 /** Skips compressed data, padding and restart marks. */
 function nextMarker(bytes: Buffer, from: number): number {
   for (let at = from; at < bytes.length - 1; at++) {
-    if (bytes[at] !== 0xff) continue;
+    // The native search pays off only over a distance.
+    if (bytes[at] !== 0xff && bytes[++at] !== 0xff) at = bytes.indexOf(0xff, at);
+    if (at < 0) break;
     const marker = bytes[at + 1] ?? 0;
     if (marker >= 0xc0 && marker !== 0xff && (marker < 0xd0 || marker > 0xd7)) return at;
   }

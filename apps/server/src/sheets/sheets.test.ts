@@ -1,0 +1,34 @@
+import { PDFiumLibrary } from '@hyzyla/pdfium';
+import { expect } from 'vitest';
+import { photo } from '../../test/fileFixtures.ts';
+import { test } from '../../test/vitest.ts';
+
+async function sheetOf(cms, recordId: string, role = 'admin') {
+  const file = (await cms.as(role).post(`/records/${recordId}/sheet`)).body;
+  const { bytes } = await cms.as(role).get(`/files/${file.id}`);
+  const document = await (await PDFiumLibrary.init()).loadDocument(bytes);
+  return { ...file, bytes, text: [...document.pages()].map((page) => page.getText()).join('\n') };
+}
+
+test("a record's sheet has its values, nothing from other sections, and is made once", async ({ cms }) => {
+  const customer = await cms.create('customers', { name: 'Private Person' });
+  const { id } = await cms.create('bookings', { name: 'Łódź Москва', date: '2027-03-01', customer: customer.id });
+  const sheet = await sheetOf(cms, id);
+  expect(sheet).toMatchObject({ origin: 'generated', sectionId: cms.sections.bookings });
+  expect(sheet.text).toMatch(/Łódź Москва[^]*1 March 2027/);
+  expect(sheet.text).not.toContain('Private');
+  expect((await sheetOf(cms, id, 'reader')).id).toBe(sheet.id);
+
+  const closed = await sheetOf(cms, customer.id);
+  expect((await cms.as('editor').post(`/records/${customer.id}/sheet`)).status).toBe(403);
+  expect((await cms.as('editor').get(`/files/${closed.id}`)).status).toBe(403);
+  expect((await cms.as('editor').get('/files')).body.items).toMatchObject([{ id: sheet.id }]);
+});
+
+test("an item's sheet has its photos, its font and all of a long body", async ({ cms }) => {
+  const cover = (await cms.as('editor').upload(await photo(), 'a.jpg')).body;
+  const body = `<ul><li>Listed</li></ul><table><tr><td>${'word '.repeat(3000)}Finis</td></tr></table>`;
+  const sheet = await sheetOf(cms, (await cms.create('news', { title: 'Long', coverFileId: cover.id, body })).id);
+  expect(sheet.text).toMatch(/Listed[^]*Finis/);
+  expect(['/DCTDecode', '/FontFile2'].map((mark) => sheet.bytes.includes(mark))).toEqual([true, true]);
+});
