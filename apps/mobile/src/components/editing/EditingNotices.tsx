@@ -38,7 +38,7 @@ export function EditingNotices({ editing }: { editing: RecordEditing }) {
           message="You will choose what to keep before anything is replaced."
         />
       )}
-      {resumed && unsaved && base === resumed.state.base && (
+      {resumed && unsaved && !hasPending && base === resumed.state.base && (
         <Banner
           tone="accent"
           icon="time-outline"
