@@ -1,7 +1,9 @@
 import { typedAddress } from '@cms/contract/html/addresses';
 import { tidy } from '@cms/contract/text';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useRef } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import * as z from 'zod';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
@@ -37,6 +39,12 @@ function LinkForm({ selection: { link, hasSelectedText }, onAddress, onPdf }: Li
     resolver: zodResolver(linkSchema),
     defaultValues: { address: addressInWords(link?.href ?? ''), text: '' },
   });
+  const addressInput = useRef<TextInput>(null);
+  // `autoFocus` would have a browser scroll the sheet out of place while it slides in.
+  useEffect(() => {
+    const input: { focus(options: FocusOptions): void } | null = addressInput.current;
+    input?.focus({ preventScroll: true });
+  }, []);
   const submit = handleSubmit(({ address, text }) => onAddress(address, tidy(text) || tidy(getValues('address'))));
 
   return (
@@ -46,6 +54,7 @@ function LinkForm({ selection: { link, hasSelectedText }, onAddress, onPdf }: Li
         name="address"
         render={({ field, fieldState }) => (
           <TextField
+            ref={addressInput}
             label="Link to"
             placeholder="hotel.com"
             hint={link?.fileId ? 'This link now opens a PDF.' : 'A website, an e-mail address or a phone number.'}
@@ -56,7 +65,6 @@ function LinkForm({ selection: { link, hasSelectedText }, onAddress, onPdf }: Li
             inputMode="url"
             autoCapitalize="none"
             autoCorrect={false}
-            autoFocus
           />
         )}
       />

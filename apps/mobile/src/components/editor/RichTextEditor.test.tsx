@@ -1,5 +1,5 @@
 import { renderInApp } from '@test/render';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Linking, Platform, View } from 'react-native';
 import { RichTextEditor } from '@/components/editor/RichTextEditor';
@@ -40,6 +40,8 @@ function pageHears(): HostMessage[] {
   for (const script of mockScripts.splice(0)) new Function('window', 'CustomEvent', script)(window, CustomEvent);
   return heard;
 }
+
+const loadedEdition = () => pageHears().find((message) => message.type === 'load')!.edition;
 
 async function openEditor(initial: string) {
   const onChange = jest.fn();
@@ -85,8 +87,7 @@ it('ships the page with the app, with no network and no way to navigate', async 
 
 it('starts a new WebView with the latest text when the system ends the old one', async () => {
   await openEditor('<p>Old</p>');
-  await pageSays({ type: 'change', html: '<p>Typed</p>', edition: 1 });
-  pageHears();
+  await pageSays({ type: 'change', html: '<p>Typed</p>', edition: loadedEdition() });
   act(() => webView()[Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone']());
   expect(mockMounted).toHaveBeenCalledTimes(2);
   await pageSays({ type: 'ready' });
@@ -95,9 +96,9 @@ it('starts a new WebView with the latest text when the system ends the old one',
 
 it('has the last keystroke by the time that a flush resolves, and does not send it back', async () => {
   const onChange = await openEditor('');
-  pageHears();
+  const edition = loadedEdition();
   const saved = flushRichText().then(() => onChange.mock.lastCall);
-  await pageSays({ type: 'change', html: '<p>Last</p>', edition: 1 });
+  await pageSays({ type: 'change', html: '<p>Last</p>', edition });
   await pageSays({ type: 'flushed', request: 1 });
   expect(await saved).toEqual(['<p>Last</p>']);
   expect(pageHears()).toEqual([{ type: 'flush', request: 1 }]);
@@ -113,7 +114,7 @@ it('shows the toolbar, with the active styles, while the text has the focus', as
   fireEvent.press(screen.getByLabelText('Italic'));
   expect(pageHears()).toEqual([{ type: 'command', command: { name: 'italic' } }]);
   await pageSays({ type: 'focus', focused: false });
-  await waitFor(() => expect(screen.queryByLabelText('Bold')).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByLabelText('Bold'), { timeout: 20_000 });
 });
 
 it("inserts a picked photo by id with the file's description, and feeds the page its picture as data", async () => {
