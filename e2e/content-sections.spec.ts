@@ -130,7 +130,7 @@ test('The gallery is reordered by dragging or with buttons, and the site follows
   await page.getByTestId('Drag A').hover();
   const target = (await page.getByTestId('Drag C').boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 8 });
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 60 });
   await page.mouse.up();
   await expect(shown(page, 'A is now 3 of 4')).toBeVisible();
   await button(page, 'Move D up').press('Enter');

@@ -63,7 +63,10 @@ function SortableRow({ section, record, index, isLast, height, dragging, onMove 
     .minDistance(2)
     .onStart(({ absoluteY }) => moveTo(index, absoluteY))
     .onUpdate(({ absoluteY }) => moveTo(index, absoluteY))
-    .onEnd((_event, dropped) => release(dropped));
+    .onEnd(({ absoluteY }, dropped) => {
+      moveTo(index, absoluteY);
+      release(dropped);
+    });
 
   return (
     <Animated.View role="listitem" style={[styles.row, { height }, lifted && styles.lifted, place]}>
