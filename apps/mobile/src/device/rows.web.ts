@@ -40,7 +40,11 @@ export function openRows<Row>(table: TableName, userId: string): Rows<Row> {
       return row;
     },
     async put(key, row) {
-      await (await db()).put(table, row, [userId, key]);
+      const transaction = (await db()).transaction(table, 'readwrite');
+      const put = transaction.store.put(row, [userId, key]);
+      // Left to itself, a transaction commits only if the page outlives it, and a closing tab writes its last draft here.
+      transaction.commit();
+      await Promise.all([put, transaction.done]);
     },
     remove: async (key) => (await db()).delete(table, [userId, key]),
     clear: async () => (await db()).delete(table, mine()),

@@ -24,43 +24,29 @@ export function QuickActions() {
   return (
     <View style={styles.row}>
       {news && (
-        <Action
-          label="Write news"
-          caption="Tell your visitors"
-          icon="create-outline"
-          leading
-          onPress={() => router.push(newRecordHref(news))}
-        />
+        <Action label="Write news" icon="create-outline" leading onPress={() => router.push(newRecordHref(news))} />
       )}
-      {canUpload && (
-        <Action label="Upload photos" caption="Camera or library" icon="camera-outline" onPress={uploadPhotos} />
-      )}
+      {canUpload && <Action label="Upload photos" icon="camera-outline" onPress={uploadPhotos} />}
     </View>
   );
 }
 
 interface ActionProps {
   label: string;
-  caption: string;
   icon: IconName;
   leading?: boolean;
   onPress: () => void;
 }
 
-function Action({ label, caption, icon, leading, onPress }: ActionProps) {
+function Action({ label, icon, leading, onPress }: ActionProps) {
   const styles = useStyles();
   const tone = leading ? 'onAccent' : 'onAccentSoft';
   return (
     <Touchable label={label} feedback="dim" onPress={onPress} style={[styles.action, leading && styles.leading]}>
       <Icon name={icon} size={26} tone={tone} />
-      <View style={styles.words}>
-        <Text variant="row" weight="700" tone={tone}>
-          {label}
-        </Text>
-        <Text variant="label" tone={tone}>
-          {caption}
-        </Text>
-      </View>
+      <Text variant="row" weight="700" tone={tone}>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -69,5 +55,4 @@ const useStyles = makeStyles((colors) => ({
   row: { flexDirection: 'row', gap: space.sm },
   action: { flex: 1, gap: space.lg, padding: space.lg, borderRadius: radius.lg, backgroundColor: colors.accentSoft },
   leading: { backgroundColor: colors.accent },
-  words: { gap: 2 },
 }));

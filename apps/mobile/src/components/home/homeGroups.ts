@@ -32,7 +32,7 @@ const groupLabels = {
 
 const fixedCaptions: Record<string, string | undefined> = {
   files: 'Photos and PDFs',
-  mailboxes: 'E-mail accounts',
+  mailboxes: 'On your domain',
   stats: 'Site visits',
   support: 'Your tickets',
   info: 'Company, licence',

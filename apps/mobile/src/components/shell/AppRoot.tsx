@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { Entrance } from '@/components/shell/Entrance';
 import { ScreenBoundary } from '@/components/shell/Failure';
 import { Providers } from '@/components/shell/Providers';
@@ -51,10 +52,12 @@ export function AppRoot() {
 
   return (
     <Providers>
-      <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: page } }}>
-        <Stack screenOptions={{ headerShown: false }} screenLayout={guard} />
-      </ThemeProvider>
-      {userId ? <SignedInParts key={userId} /> : ready && <Entrance />}
+      <View role="main" style={{ flex: 1 }}>
+        <ThemeProvider value={{ ...theme, colors: { ...theme.colors, background: page } }}>
+          <Stack screenOptions={{ headerShown: false }} screenLayout={guard} />
+        </ThemeProvider>
+        {userId ? <SignedInParts key={userId} /> : ready && <Entrance />}
+      </View>
     </Providers>
   );
 }

@@ -23,7 +23,7 @@ export function Entrance() {
   const { top, bottom } = useSafeAreaInsets();
   const signedIn = useSession((session) => session.status === 'signedIn');
   return (
-    <View role="main" style={[StyleSheet.absoluteFill, styles.page]}>
+    <View style={[StyleSheet.absoluteFill, styles.page]}>
       <LinearGradient
         colors={[colors.accentSoft, `${colors.accent}00`]}
         start={{ x: 0, y: 0 }}

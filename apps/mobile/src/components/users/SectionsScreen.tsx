@@ -15,7 +15,7 @@ const NOTE =
   'A section that is off is hidden from everyone in the app. Its records stay, and your website does not change.';
 
 const grants: Choice<'none' | 'read' | 'edit'>[] = [
-  { value: 'none', label: 'Give no access', description: 'You can choose for each member later.' },
+  { value: 'none', label: 'Choose for each later' },
   { value: 'read', label: 'Let members read' },
   { value: 'edit', label: 'Let members edit' },
 ];

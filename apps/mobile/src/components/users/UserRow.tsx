@@ -13,7 +13,7 @@ export function UserRow({ user: { name, email, role, status }, onPress }: { user
     <Row
       title={name}
       subtitle={email}
-      label={`${name}, ${roleNames[role]}, ${statusNames[status]}`}
+      label={`${name}, ${email}, ${roleNames[role]}, ${statusNames[status]}`}
       leading={<Avatar name={name} muted={status === 'disabled'} />}
       onPress={onPress}
     >
