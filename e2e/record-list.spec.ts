@@ -33,9 +33,8 @@ test('Acceptance check 1: a new account signs in, sees its tiles, and each data 
 
   await page.goto(`${cms.url}/app`);
   await signInWith(page, account);
-  await button(page, 'Not now').click();
 
-  for (const tile of ['News', 'Files', 'Statistics', 'Support', 'Info']) await expect(entry(page, tile)).toBeVisible();
+  for (const tile of ['News', 'Files', 'Statistics', 'Info']) await expect(entry(page, tile)).toBeVisible();
   for (const section of ['Bookings', 'Customers']) {
     await open(page, section);
     await expect(page.getByText('No records yet')).toBeVisible();

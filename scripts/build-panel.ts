@@ -46,7 +46,7 @@ async function compress(file: string) {
 export function buildPanel(): Promise<void> {
   const inputs = [
     'packages/contract/src',
-    ...['src', 'assets', 'app.json', 'babel.config.js', 'metro.config.js'].map((path) => `${MOBILE}/${path}`),
+    ...['src', 'assets', 'public', 'app.json', 'babel.config.js', 'metro.config.js'].map((path) => `${MOBILE}/${path}`),
   ];
   return unlessFresh({ name: 'web panel', inputs, output: PANEL }, async () => {
     await buildEditor();

@@ -1,5 +1,6 @@
 import { chmod, cp, readFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
+import { FONT } from '@cms/site';
 import { build } from 'esbuild';
 import { filesUnder, unlessFresh } from './fresh.ts';
 
@@ -7,7 +8,13 @@ const SERVER = 'apps/server/src';
 const OUT = 'dist/server';
 
 /** What the server reads through `assetPath`. */
-const ASSETS = [400, 600].map((weight) => `node_modules/@fontsource/inter/files/inter-latin-${weight}-normal.woff2`);
+const ASSETS = [
+  ...[400, 600].map((weight) => `@fontsource/inter/files/inter-latin-${weight}-normal.woff2`),
+  ...['400Regular', '400Regular_Italic', '700Bold', '700Bold_Italic'].map(
+    (cut) => `@expo-google-fonts/inter/${cut}/Inter_${cut}.ttf`,
+  ),
+  FONT,
+].map((path) => `node_modules/${path}`);
 
 // Bundled CommonJS libraries still call require for Node's own modules.
 const REQUIRE =

@@ -1,7 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { startServer, type ServerOptions, type TestServer } from '../../apps/server/test/server.ts';
 import type { Role } from '../../apps/server/test/world.ts';
-import { metroPanel } from './metroPanel.ts';
 
 export { expect };
 
@@ -27,8 +26,7 @@ export const test = base.extend<Fixtures>({
   serverOptions: [{}, { option: true }],
 
   cms: async ({ serverOptions }, use) => {
-    const { CMS_METRO_URL: metroUrl } = process.env;
-    const server = await startServer({ panel: metroUrl ? metroPanel(metroUrl) : undefined, ...serverOptions });
+    const server = await startServer(serverOptions);
     await use(server);
     await server.close();
   },

@@ -3,7 +3,6 @@ import Fastify, { LogController, type FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { activityRoutes } from './activity/routes.ts';
-import { assistantRoutes } from './assistant/routes.ts';
 import { guardRoutes } from './auth/door.ts';
 import { authRoutes } from './auth/routes.ts';
 import { deliveryRoutes } from './delivery/routes.ts';
@@ -20,7 +19,6 @@ import { recordRoutes } from './records/routes.ts';
 import type { Services } from './services.ts';
 import { sheetRoutes } from './sheets/routes.ts';
 import { statsRoutes } from './stats/routes.ts';
-import { supportRoutes } from './support/routes.ts';
 import { userRoutes } from './users/routes.ts';
 
 const subjects = [
@@ -33,8 +31,6 @@ const subjects = [
   deliveryRoutes,
   userRoutes,
   infoRoutes,
-  supportRoutes,
-  assistantRoutes,
   statsRoutes,
   mailboxRoutes,
 ];

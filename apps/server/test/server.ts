@@ -95,7 +95,7 @@ export async function startServer({ env = {}, onDisk, panel, seed, siteUrl }: Se
       app.server.closeAllConnections();
       await closed;
       await services.close();
-      await rm(dataDir, { recursive: true, force: true });
+      await rm(dataDir, { recursive: true, force: true, maxRetries: 10 });
     },
   };
 }

@@ -5,7 +5,6 @@ const screens: Record<string, Href | undefined> = {
   files: '/files',
   mailboxes: '/mailboxes',
   stats: '/statistics',
-  support: '/support',
   info: '/info',
 };
 

@@ -6,9 +6,8 @@ import { createRecords } from './migrations/0003-records.ts';
 import { createFiles } from './migrations/0004-files.ts';
 import { createDelivery } from './migrations/0005-delivery.ts';
 import { createUsers } from './migrations/0006-users.ts';
-import { createSupport } from './migrations/0007-support.ts';
-import { createStats } from './migrations/0008-stats.ts';
-import { createMailboxes } from './migrations/0009-mailboxes.ts';
+import { createStats } from './migrations/0007-stats.ts';
+import { createMailboxes } from './migrations/0008-mailboxes.ts';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -18,9 +17,8 @@ export const migrations = {
   '0004-files': createFiles,
   '0005-delivery': createDelivery,
   '0006-users': createUsers,
-  '0007-support': createSupport,
-  '0008-stats': createStats,
-  '0009-mailboxes': createMailboxes,
+  '0007-stats': createStats,
+  '0008-mailboxes': createMailboxes,
 };
 
 /** The migrations that have run. It refuses a database from a newer release. */

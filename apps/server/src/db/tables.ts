@@ -4,9 +4,8 @@ import type { RecordsTables } from './migrations/0003-records.ts';
 import type { FilesTables } from './migrations/0004-files.ts';
 import type { DeliveryTables } from './migrations/0005-delivery.ts';
 import type { UsersTables } from './migrations/0006-users.ts';
-import type { SupportTables } from './migrations/0007-support.ts';
-import type { StatsTables } from './migrations/0008-stats.ts';
-import type { MailboxesTables } from './migrations/0009-mailboxes.ts';
+import type { StatsTables } from './migrations/0007-stats.ts';
+import type { MailboxesTables } from './migrations/0008-mailboxes.ts';
 
 export interface Tables
   extends
@@ -16,7 +15,6 @@ export interface Tables
     FilesTables,
     DeliveryTables,
     UsersTables,
-    SupportTables,
     StatsTables,
     MailboxesTables {
   migrations: { name: string; at: string };

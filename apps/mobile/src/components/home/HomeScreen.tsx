@@ -16,7 +16,7 @@ import { useIsAdmin, useSections } from '@/stores/manifest';
 const refresh = () => Promise.all([reloadManifest(), queryClient.invalidateQueries()]);
 
 export function HomeScreen({ project: { name, domain, siteUrl } }: { project: Project }) {
-  const groups = homeGroups(useSections(), { admin: useIsAdmin(), onWeb: Platform.OS === 'web', unread: 0 });
+  const groups = homeGroups(useSections(), { admin: useIsAdmin(), onWeb: Platform.OS === 'web' });
   // The tiles count records, and the screen just left may have added one.
   useFocusEffect(useCallback(() => void reloadManifest(), []));
 

@@ -10,13 +10,11 @@ export interface HomeTile {
   label: string;
   caption: string;
   href: Href;
-  unread?: number;
 }
 
 interface Viewer {
   admin: boolean;
   onWeb: boolean;
-  unread: number;
 }
 
 const groupLabels = {
@@ -25,7 +23,6 @@ const groupLabels = {
   files: 'Files',
   mailboxes: 'Mailboxes',
   stats: 'Statistics',
-  support: 'Support',
   info: 'Info',
   admin: 'Administration',
 };
@@ -34,18 +31,9 @@ const fixedCaptions: Record<string, string | undefined> = {
   files: 'Photos and PDFs',
   mailboxes: 'On your domain',
   stats: 'Site visits',
-  support: 'Your tickets',
   info: 'Company, licence',
 };
 
-const assistant: HomeTile = {
-  id: 'assistant',
-  type: 'support',
-  icon: 'sparkles-outline',
-  label: 'Assistant',
-  caption: 'Ask the manual',
-  href: '/assistant',
-};
 const users: HomeTile = {
   id: 'users',
   type: 'admin',
@@ -63,18 +51,17 @@ const switches: HomeTile = {
   href: '/sections',
 };
 
-function tileOf(section: ManifestSection, unread: number): HomeTile {
+function tileOf(section: ManifestSection): HomeTile {
   const { id, icon, label, recordCount } = section;
   const type = section.type === 'content' || fixedCaptions[section.type] ? section.type : 'data';
   const count = recordCount === 0 ? 'Empty' : formatCount(recordCount, type === 'content' ? 'item' : 'record');
-  const tile = { id, type, icon, label, caption: fixedCaptions[type] ?? count, href: sectionHref(section) };
-  return type === 'support' && unread > 0 ? { ...tile, unread, caption: `${unread} unread` } : tile;
+  return { id, type, icon, label, caption: fixedCaptions[type] ?? count, href: sectionHref(section) };
 }
 
 /** The groups that hold a tile, in a fixed order. A type that this build does not know goes under Data. */
-export function homeGroups(sections: ManifestSection[], { admin, onWeb, unread }: Viewer) {
-  const tiles = sections.map((section) => tileOf(section, unread));
-  if (tiles.some(({ type }) => type === 'support')) tiles.push(assistant);
+export function homeGroups(sections: ManifestSection[], { admin, onWeb }: Viewer) {
+  // The app has no screens for a support section.
+  const tiles = sections.filter(({ type }) => type !== 'support').map(tileOf);
   if (admin) tiles.push(users);
   if (admin && onWeb) tiles.push(switches);
   return Object.entries(groupLabels)

@@ -9,15 +9,13 @@ import { confirmSignOut } from '@/components/settings/confirmSignOut';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/components/users/Avatar';
 import { roleNames } from '@/components/users/words';
-import { useProject, useUser } from '@/stores/manifest';
+import { useUser } from '@/stores/manifest';
 
 export function SettingsScreen() {
   const user = useUser();
-  const project = useProject();
   if (!user) return null;
   return (
-    // Staff have no tabs, and come here from the desk.
-    <ScrollScreen title="Settings" back={project ? false : '/desk'}>
+    <ScrollScreen title="Settings" back={false}>
       <Group label="Account">
         <Card divided>
           <Row

@@ -7,14 +7,11 @@ import { useWideWindow } from '@/theme/useWideWindow';
 
 function Bar({ state, navigation }: BottomTabBarProps) {
   const files = useSectionOfType('files');
-  const support = useSectionOfType('support');
   const project = useProject();
-  const unread = 0;
   if (!project) return null;
 
   const tabs: Tab[] = [{ key: 'index', label: 'Home', icon: 'home' }];
   if (files) tabs.push({ key: 'files', label: 'Files', icon: 'images' });
-  if (support) tabs.push({ key: 'support', label: 'Support', icon: 'chatbubbles', badge: unread });
   tabs.push({ key: 'settings', label: 'Settings', icon: 'settings' });
   return (
     <TabBar tabs={tabs} current={state.routes[state.index]?.name ?? ''} onSelect={(key) => navigation.navigate(key)} />

@@ -1,3 +1,0 @@
-import type { Routes } from '../http/app.ts';
-
-export const supportRoutes: Routes = () => undefined;
