@@ -4,8 +4,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['apps/server/{src,test}/**/*.test.ts'],
-    // These two choose SQLite whatever else runs.
-    exclude: ['**/crash.test.ts', '**/released.test.ts'],
+    // It chooses SQLite whatever else runs.
+    exclude: ['**/crash.test.ts'],
     globalSetup: 'apps/server/test/services/setup.ts',
     testTimeout: 120_000,
     hookTimeout: 600_000,

@@ -9,11 +9,6 @@ async function build() {
   await buildPanel();
 }
 
-async function buildWithBrowser() {
-  (await import('./browser.ts')).installBrowser();
-  await build();
-}
-
 /** Runs the built command in this process, so that signals reach it. */
 async function cms(args: string[], folder = '.') {
   await build();
@@ -56,7 +51,8 @@ export const tasks: Record<string, (args: string[]) => unknown> = {
   },
 
   async test() {
-    await buildWithBrowser();
+    (await import('./browser.ts')).installBrowser();
+    await build();
     await buildEditor();
     run('vitest run');
     run('jest', { cwd: MOBILE });
@@ -83,10 +79,5 @@ export const tasks: Record<string, (args: string[]) => unknown> = {
     // Hermes ships no compiler for Linux on Arm.
     const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
     expo(`export --platform ios --platform android --output-dir ../../.cache/phones${bytecode}`);
-  },
-
-  async bench(args) {
-    await buildWithBrowser();
-    run('tsx bench/main.ts', { args });
   },
 };
