@@ -34,7 +34,8 @@ test('Only a button changes the state, and each does what it says', async ({ pag
   ] as const;
   for (const [press, status, visible] of steps) {
     await press();
-    await expect(shown(page, status)).toBeVisible();
+    // A toast may say the same word.
+    await expect(page.getByRole('main').getByText(status, { exact: true }).visible()).toBeVisible();
     await expect(shown(page, 'All changes saved')).toBeVisible();
     expect(await onSite(cms)).toEqual(visible);
   }
