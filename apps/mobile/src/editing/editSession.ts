@@ -40,6 +40,7 @@ export function createEditSession({ start, shape, server, device, newId, readyTo
   const become = (next: EditState) => store.setState(next, true);
   let line: Promise<unknown> = Promise.resolve();
   let waiting = 0;
+  let receiving = 0;
 
   function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
     waiting += 1;
@@ -152,12 +153,15 @@ export function createEditSession({ start, shape, server, device, newId, readyTo
 
     /** Takes a fresh copy of the record. One that arrives during a save may be older than its reply, and is ignored. */
     async receive(record: OpenRecord): Promise<void> {
-      if (waiting > 0) return;
+      // Only an older copy may be ahead of it: the cached one and the server's can arrive together.
+      if (waiting > receiving) return;
+      receiving += 1;
       await inTurn(async () => {
         const { sent } = state();
         if (sent) await settle(sent, record);
         become(refreshed(state(), record));
       }).catch(() => undefined);
+      receiving -= 1;
     },
 
     /** Puts other values in the form, such as an old version or a text that was set aside. */
