@@ -64,6 +64,11 @@ export const tasks: Record<string, (args: string[]) => unknown> = {
     run('vitest run --config vitest.services.config.ts', { args });
   },
 
+  async bench(args) {
+    await buildServer();
+    await (await import('../bench/main.ts')).bench(args);
+  },
+
   async check() {
     await buildEditor();
     // Generates the route types, so that a wrong link fails the type check.
