@@ -69,6 +69,11 @@ export const tasks: Record<string, (args: string[]) => unknown> = {
     await (await import('../bench/main.ts')).bench(args);
   },
 
+  async fixture(args) {
+    await buildServer();
+    run('tsx apps/server/test/releases/write.ts', { args });
+  },
+
   async check() {
     await buildEditor();
     // Generates the route types, so that a wrong link fails the type check.

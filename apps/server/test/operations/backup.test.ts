@@ -6,7 +6,8 @@ import { expect, test } from 'vitest';
 import { tablesAfter } from '../../src/backup/format.ts';
 import { migrations } from '../../src/db/migrate.ts';
 import { photo } from '../fileFixtures.ts';
-import { cms, emptyInstallation, inspect, populate, scratchFolder, serve } from './installation.ts';
+import { cms } from './command.ts';
+import { emptyInstallation, inspect, populate, scratchFolder, serve } from './installation.ts';
 
 async function backedUp() {
   const env = await emptyInstallation({ sqlite: true });

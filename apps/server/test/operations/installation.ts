@@ -1,20 +1,15 @@
-import { execFile, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { issueTokens } from '../../src/auth/tokens.ts';
 import { openServices } from '../../src/services.ts';
 import { readSettings } from '../../src/settings.ts';
 import { apiClient } from '../client.ts';
-import { freePort, serviceSettings } from '../infrastructure.ts';
+import { serviceSettings } from '../infrastructure.ts';
 import { roles, seedWorld } from '../world.ts';
-
-/** The built command, as it is shipped. */
-const CMS = fileURLToPath(new URL('../../../../dist/server/cms.js', import.meta.url));
+import { startCommand } from './command.ts';
 
 export async function scratchFolder() {
   const folder = await mkdtemp(join(tmpdir(), 'cms-operations-'));
@@ -49,28 +44,9 @@ export function populate(env) {
   });
 }
 
-export function cms(env, ...args: string[]): Promise<{ code: number; output: string }> {
-  return new Promise((resolve) =>
-    execFile(process.execPath, [CMS, ...args], { env }, (error, stdout, stderr) =>
-      resolve({ code: error?.code ?? 0, output: stdout + stderr }),
-    ),
-  );
-}
-
-/** Starts `cms serve`, or another serving command, and waits until it answers. */
-export async function serve(env, command = 'serve') {
-  const port = env.PORT ?? String(await freePort());
-  const child = spawn(process.execPath, [CMS, command], { env: { ...env, PORT: port } });
-  const exited = once(child, 'exit').then(([code]) => code);
-  const server = {
-    url: `http://127.0.0.1:${port}`,
-    output: '',
-    stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), exited),
-  };
-  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (server.output += chunk));
+/** Starts `cms serve`, or another serving command, until the test ends. */
+export async function serve(...args: Parameters<typeof startCommand>) {
+  const server = await startCommand(...args);
   onTestFinished(async () => void (await server.stop('SIGKILL')));
-
-  await vi.waitFor(() => child.exitCode !== null || fetch(`${server.url}/health`), { timeout: 90_000, interval: 25 });
-  if (child.exitCode !== null) throw new Error(`cms ${command} ended: ${server.output}`);
   return server;
 }

@@ -8,7 +8,8 @@ import { migrations } from '../../src/db/migrate.ts';
 import { apiClient } from '../client.ts';
 import { freePort } from '../infrastructure.ts';
 import { returnedWith, signInOverHttp, submitSignIn } from '../signIn.ts';
-import { cms, emptyInstallation, inspect, populate, serve } from './installation.ts';
+import { cms } from './command.ts';
+import { emptyInstallation, inspect, populate, serve } from './installation.ts';
 
 const rowsOf = (env, table) => inspect(env, ({ db }) => db.read.selectFrom(table).selectAll().execute());
 
