@@ -19,6 +19,7 @@ import { recordRoutes } from './records/routes.ts';
 import type { Services } from './services.ts';
 import { sheetRoutes } from './sheets/routes.ts';
 import { statsRoutes } from './stats/routes.ts';
+import { supportRoutes } from './support/routes.ts';
 import { userRoutes } from './users/routes.ts';
 
 const subjects = [
@@ -33,6 +34,7 @@ const subjects = [
   infoRoutes,
   statsRoutes,
   mailboxRoutes,
+  supportRoutes,
 ];
 
 // Routes that need otherwise set their own.

@@ -28,10 +28,16 @@ const findCaller = prepared((read, { hash, now }: { hash: string; now: string })
     .where('expiresAt', '>', now),
 );
 
+/** The key under which the access token of an Authorization header is stored. */
+export function bearerHash(authorization: string | undefined): string | undefined {
+  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+  return token && hashToken(token);
+}
+
 /** Reads the caller from the database each time, so that a withdrawn right holds at once on every server. */
 export async function authenticate(db: Db, authorization: string | undefined): Promise<Account> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
-  const [row] = token ? await findCaller(db.read, { hash: hashToken(token), now: timestamp() }) : [];
+  const hash = bearerHash(authorization);
+  const [row] = hash ? await findCaller(db.read, { hash, now: timestamp() }) : [];
   if (!row) throw new Refusal(401, 'unauthenticated', 'Sign in to continue');
 
   const { familyId, userId, email, userName, role, status, aiConsent, aiConsentAt, permissions, ...joined } = row;

@@ -8,6 +8,7 @@ import { createDelivery } from './migrations/0005-delivery.ts';
 import { createUsers } from './migrations/0006-users.ts';
 import { createStats } from './migrations/0007-stats.ts';
 import { createMailboxes } from './migrations/0008-mailboxes.ts';
+import { createSupport } from './migrations/0009-support.ts';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -19,6 +20,7 @@ export const migrations = {
   '0006-users': createUsers,
   '0007-stats': createStats,
   '0008-mailboxes': createMailboxes,
+  '0009-support': createSupport,
 };
 
 /** The migrations that have run. It refuses a database from a newer release. */

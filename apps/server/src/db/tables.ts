@@ -6,6 +6,7 @@ import type { DeliveryTables } from './migrations/0005-delivery.ts';
 import type { UsersTables } from './migrations/0006-users.ts';
 import type { StatsTables } from './migrations/0007-stats.ts';
 import type { MailboxesTables } from './migrations/0008-mailboxes.ts';
+import type { SupportTables } from './migrations/0009-support.ts';
 
 export interface Tables
   extends
@@ -16,6 +17,7 @@ export interface Tables
     DeliveryTables,
     UsersTables,
     StatsTables,
-    MailboxesTables {
+    MailboxesTables,
+    SupportTables {
   migrations: { name: string; at: string };
 }

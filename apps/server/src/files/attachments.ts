@@ -20,6 +20,7 @@ export async function attachFiles(
     .where('id', 'in', listOf(trx, fileIds))
     .where('projectId', '=', projectId)
     .where('uploadedBy', '=', senderId)
+    .where('deletedAt', 'is', null)
     .where('sectionId', 'in', supportSections(trx).select('id'))
     .execute();
   if (own.length < fileIds.length) throw invalid({ attachmentIds: 'Attach only files that you uploaded for support' });
@@ -28,6 +29,19 @@ export async function attachFiles(
     .values(fileIds.map((fileId) => ({ fileId, ticketOwnerId })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
+}
+
+/** Until it is sent, an upload for support is its uploader's to take back. */
+export async function isUnsentAttachment(queries: Queries, userId: string, fileId: string): Promise<boolean> {
+  const unsent = await queries
+    .selectFrom('files')
+    .select('id')
+    .where('id', '=', fileId)
+    .where('uploadedBy', '=', userId)
+    .where('sectionId', 'in', supportSections(queries).select('id'))
+    .where('id', 'not in', queries.selectFrom('fileAttachments').select('fileId').where('fileId', '=', fileId))
+    .executeTakeFirst();
+  return unsent !== undefined;
 }
 
 /** Checks no rights: for the ids in messages that the caller may read. */

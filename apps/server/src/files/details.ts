@@ -2,6 +2,7 @@ import type { FileUsage, UpdateFile } from '@cms/contract/files';
 import { timestamp, type Queries } from '../db/db.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
 import type { Member } from '../projects/member.ts';
+import { isUnsentAttachment } from './attachments.ts';
 import { storedName } from './names.ts';
 import { changeFile } from './store.ts';
 import { requireFile } from './stored.ts';
@@ -29,7 +30,8 @@ function inUse(usage: FileUsage): Refusal {
 }
 
 export async function trashFile(trx: Queries, member: Member, id: string): Promise<void> {
-  const file = await requireFile(trx, member, id, 'edit');
+  const needed = (await isUnsentAttachment(trx, member.user.id, id)) ? 'read' : 'edit';
+  const file = await requireFile(trx, member, id, needed);
   if (file.inUse) throw inUse(await usageOf(trx, member, file));
   await changeFile(trx, member, file, { deletedAt: timestamp() });
 }

@@ -91,9 +91,10 @@ export const fileRoutes: Routes = async (app, services) => {
 
   app.delete(
     '/files/:id',
-    { config, schema: { summary: 'Move a file that nothing uses to the trash', params, response: noContent } },
+    { config: { access: 'account' }, schema: { summary: 'Move a file that nothing uses to the trash', params, response: noContent } },
     async (request, reply) => {
-      await db.write((trx) => trashFile(trx, memberOf(request), request.params.id));
+      const { id } = request.params;
+      await db.write(async (trx) => trashFile(trx, await viewerOf(trx, accountOf(request), id), id));
       return reply.status(204).send();
     },
   );
