@@ -7,6 +7,7 @@ import { guardRoutes } from './auth/door.ts';
 import { authRoutes } from './auth/routes.ts';
 import { deliveryRoutes } from './delivery/routes.ts';
 import { fileRoutes } from './files/routes.ts';
+import { cleanLongTextsAhead } from './html/ahead.ts';
 import type { App, Routes } from './http/app.ts';
 import { describeRoutes } from './http/openapi.ts';
 import { panelRoutes } from './http/panel.ts';
@@ -88,6 +89,7 @@ export async function buildServer(
 
   await options.extras?.(app);
   await guardRoutes(app, services);
+  cleanLongTextsAhead(app);
   await describeRoutes(app);
   app.get(
     '/health',

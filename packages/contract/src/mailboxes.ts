@@ -3,7 +3,7 @@ import { limits } from './limits.ts';
 import { messages } from './messages.ts';
 import { readNumber } from './numbers.ts';
 import { pageSchema } from './paging.ts';
-import { emailSchema, tidy } from './text.ts';
+import { emailSchema, normalized, tidy } from './text.ts';
 
 export const mailboxLimits = { localPartCharacters: 64, forwards: 10, quotaMb: { min: 500, max: 10_000 } } as const;
 
@@ -11,7 +11,7 @@ const { min: shortest, max: longest } = limits.passwordCharacters;
 
 export const mailboxPasswordSchema = z
   .string(messages.required)
-  .normalize('NFC')
+  .overwrite(normalized)
   .refine((password) => [...password].length >= shortest, `At least ${shortest} characters`)
   .refine((password) => [...password].length <= longest, `At most ${longest} characters`)
   .refine((password) => /\p{L}/u.test(password) && /\d/.test(password), 'Include a letter and a digit')

@@ -6,9 +6,11 @@ const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^(\d{1,3}([., '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const THOUSANDS_OR_DECIMAL = /^([1-9]\d{0,2})([.,])(\d{3})$/;
 const EXACT_DIGITS = 15;
+const LONGEST_SPELLING = 200;
 
 /** Reads a number as people type it in any European or English convention, and never guesses. */
 export function readNumber(typed: string): NumberReading {
+  if (typed.trim().length > LONGEST_SPELLING) return { error: `At most ${EXACT_DIGITS} digits` };
   // Folding would turn a superscript into a digit, and "2²" into 22.
   if (/\p{No}/u.test(typed)) return NOT_A_NUMBER;
   const text = typed.normalize('NFKC').trim();

@@ -79,6 +79,7 @@ describe('limits', () => {
   it.each([
     ['a long link around many paragraphs', `<a href="/${'a'.repeat(3000)}">${'<p>x</p>'.repeat(5000)}</a>`],
     ['one wide row over many short ones', `<table><tr>${'<td>x'.repeat(3000)}${'<tr><td>x'.repeat(3000)}`],
+    ['many small ragged tables', '<table><td colspan=100>a<tr><td>b</table>'.repeat(25_000)],
   ])('does not let %s multiply', (_title, html) => expect(cleanHtml(html).length).toBeLessThan(2 * html.length));
 });
 

@@ -4,7 +4,7 @@ import { collapseSpace, Flow } from './flow.ts';
 import { isWordMarker, readList, WORD_LIST_LEVELS, wordItemOf, WordLists } from './lists.ts';
 import { marksInside } from './marks.ts';
 import { isNamed, parseSource, sourceText, type SourceElement, type SourceNode } from './source.ts';
-import { readTable } from './tables.ts';
+import { readTable, type Gaps } from './tables.ts';
 import { textOf } from './walk.ts';
 
 export type Reading = {
@@ -39,6 +39,7 @@ class Reader {
   devicePictures = 0;
   otherPictures = 0;
   private readonly spentLinks = new Set<Mark>();
+  private readonly gaps: Gaps = { count: 0 };
   private readonly options: ReadOptions;
 
   constructor(options: ReadOptions) {
@@ -107,7 +108,7 @@ class Reader {
     const read = (nodes: SourceNode[]) =>
       this.blocks(nodes, { ...place, headingLevel: 0, depth: place.depth + 1, inTable });
     if (name === 'ul' || name === 'ol') return readList(element, read);
-    if (name === 'table' && !place.inTable) return readTable(element, read);
+    if (name === 'table' && !place.inTable) return readTable(element, read, this.gaps);
     if (name !== 'blockquote') return undefined;
     const content = read(element.children);
     return content.length > 0 ? [{ type: 'blockquote', content }] : [];

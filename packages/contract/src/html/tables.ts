@@ -2,8 +2,13 @@ import type { Block, TableCell, TableRow } from '../html.ts';
 import { countFrom, type SourceElement, type SourceNode } from './source.ts';
 
 const MAX_SPAN = 100;
+/** More empty cells than a text of 1 MB has room for. */
+const MAX_GAPS = 120_000;
 const BOUNDARY: SourceElement = { name: 'div', attributes: {}, children: [] };
 const ROW_GROUPS = new Set(['thead', 'tbody', 'tfoot', 'tr']);
+
+/** How many empty cells the tables of one document have been filled with. */
+export type Gaps = { count: number };
 
 /** A table's cells by row, and what stands outside any cell, such as its caption. */
 function sortParts(table: SourceElement): { rows: SourceElement[][]; outside: SourceNode[] } {
@@ -36,7 +41,7 @@ function cell(type: TableCell['type'], colspan: number, rowspan: number, blocks:
  * Makes the rows a full rectangle with no overlaps, as the editor needs. Gives nothing for a grid that is nearly all
  * gaps and spans, because its size would bear no relation to the text that asked for it.
  */
-function squareUp(rows: TableCell[][]): TableRow[] | undefined {
+function squareUp(rows: TableCell[][], gaps: Gaps): TableRow[] | undefined {
   const maxSlots = 200 + 10 * rows.reduce((count, row) => count + row.length, 0);
   /** For each column, the first row that no cell above reaches into. */
   const freeFrom: number[] = [];
@@ -57,13 +62,16 @@ function squareUp(rows: TableCell[][]): TableRow[] | undefined {
     if (filled > 0) placed.push({ cells, filled });
   }
 
+  const needed = placed.reduce((count, { filled }) => count + freeFrom.length - filled, 0);
+  if (gaps.count + needed > MAX_GAPS) return undefined;
+  gaps.count += needed;
   return placed.map(({ cells, filled }) => {
-    const gaps = Array.from({ length: freeFrom.length - filled }, () => cell('tableCell', 1, 1, []));
-    return { type: 'tableRow', content: cells.concat(gaps) };
+    const fillers = Array.from({ length: freeFrom.length - filled }, () => cell('tableCell', 1, 1, []));
+    return { type: 'tableRow', content: cells.concat(fillers) };
   });
 }
 
-export function readTable(table: SourceElement, read: (nodes: SourceNode[]) => Block[]): Block[] {
+export function readTable(table: SourceElement, read: (nodes: SourceNode[]) => Block[], gaps: Gaps): Block[] {
   const parts = sortParts(table);
   const before = read(parts.outside);
   const cells = parts.rows.map((row) =>
@@ -76,7 +84,7 @@ export function readTable(table: SourceElement, read: (nodes: SourceNode[]) => B
       ),
     ),
   );
-  const rows = squareUp(cells);
+  const rows = squareUp(cells, gaps);
   if (rows) return rows.length > 0 ? [...before, { type: 'table', content: rows }] : before;
   const blocks = cells.flat().flatMap(({ content }) => content);
   return before.concat(blocks.filter((block) => block.type !== 'paragraph' || block.content));

@@ -77,6 +77,7 @@ const unlessOne = (count: number) => (count === 1 ? null : count);
 
 function writeCell({ type, attrs, content }: TableCell, files: FileMarkup): string {
   const name = type === 'tableHeader' ? 'th' : 'td';
+  if (attrs.colspan === 1 && attrs.rowspan === 1) return `<${name}>${writeTight(content, files)}</${name}>`;
   const spans = { colspan: unlessOne(attrs.colspan), rowspan: unlessOne(attrs.rowspan) };
   return `${openTag(name, spans)}${writeTight(content, files)}</${name}>`;
 }

@@ -1,0 +1,1 @@
+export { cleaningOf } from './clean.ts';
