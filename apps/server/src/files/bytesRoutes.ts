@@ -4,13 +4,13 @@ import * as z from 'zod';
 import { idParams as params, type Routes } from '../http/app.ts';
 import { accountOf, memberOf } from '../projects/caller.ts';
 import { requireLicence } from '../projects/member.ts';
-import { requireEdit, requirePlacement, sectionOfType } from './access.ts';
+import { requirePlacement, sectionOfType } from './access.ts';
 import { addFile, idForKey } from './add.ts';
 import { uploaderFor, viewerOf } from './attachments.ts';
 import { multipartLimits, receiveUpload } from './multipart.ts';
-import { requireLiveFile, sendContent } from './send.ts';
+import { requireLiveFile, requireServedFile, sendContent } from './send.ts';
 import { withStage } from './staging.ts';
-import { presentFile, requireFile, requireVersion } from './stored.ts';
+import { presentFile, requireFile } from './stored.ts';
 import { replaceContent } from './versions.ts';
 
 const consumes = ['multipart/form-data'];
@@ -80,12 +80,7 @@ export const bytesRoutes: Routes = async (app, services) => {
     async (request, reply) => {
       const { params, query } = request;
       const member = await viewerOf(db.read, accountOf(request), params.id);
-      let file = await requireFile(db.read, member, params.id, 'read', { orInTrash: query.trash });
-      if (query.version && query.version !== file.version) {
-        // It may show what somebody cut away on purpose.
-        requireEdit(member, file);
-        file = { ...file, ...(await requireVersion(db.read, file.id, query.version)) };
-      }
+      const file = await requireServedFile(services, member, params.id, query);
       return sendContent(services, request, reply, { file, query, audience: 'private' });
     },
   );

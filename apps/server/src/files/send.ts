@@ -6,10 +6,12 @@ import parseRange from 'range-parser';
 import { timestamp } from '../db/db.ts';
 import { prepared } from '../db/prepared.ts';
 import { notFound, Refusal } from '../http/refusal.ts';
+import type { Member } from '../projects/member.ts';
 import type { Services } from '../services.ts';
 import { readStored, type ByteRange } from '../storage/storage.ts';
+import { isVisible, requireEdit, sightOf, type Sight } from './access.ts';
 import { withEnding } from './names.ts';
-import { currentFiles, isLiveAt, type FileRow } from './stored.ts';
+import { currentFiles, isLiveAt, requireFile, requireSeen, requireVersion, type FileRow } from './stored.ts';
 import { variantBytes, variantOf } from './variants.ts';
 
 const SERVED = ['files.name', 'storageKey', 'mime', 'sizeBytes', 'width', 'thumbhash'] as const;
@@ -97,6 +99,26 @@ export async function requireLiveFile({ db }: Services, projectKey: string, file
   const [file] = await selectLive(db.read, { projectKey, fileId, now: timestamp() });
   if (!file) throw notFound('file');
   return file;
+}
+
+const selectSeen = prepared((read, args: Sight & { id: string }) =>
+  currentFiles(read)
+    .select([...SERVED, 'projectId', 'deletedAt', isVisible(read, args).as('visible')])
+    .where('files.id', '=', args.id),
+);
+
+/** The current version, or an earlier one for somebody who may edit the file. */
+export async function requireServedFile(
+  { db }: Services,
+  member: Member,
+  id: string,
+  { version, trash }: { version?: number; trash?: boolean },
+): Promise<Served> {
+  if (!version) return requireSeen(member, (await selectSeen(db.read, { ...sightOf(member), id }))[0], trash);
+  const file = await requireFile(db.read, member, id, 'read', { orInTrash: trash });
+  // It may show what somebody cut away on purpose.
+  if (version !== file.version) requireEdit(member, file);
+  return { ...file, ...(await requireVersion(db.read, id, version)) };
 }
 
 /** Sends a library file, for a caller whose right to it has been checked. */

@@ -1,8 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { mkdir, rm, unlink } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, rm, unlink } from 'node:fs/promises';
 import { join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { fileMessages } from '@cms/contract/files';
 import { limits } from '@cms/contract/limits';
 import type { Queries } from '../db/db.ts';
@@ -30,7 +29,7 @@ export async function discardUnlessReferred({ db, storage }: Services, key: stri
 /** Whatever `work` does not commit is removed. */
 export async function withStage<Result>(services: Services, work: (stage: Stage) => Promise<Result>): Promise<Result> {
   const folder = stagingFolder(services.settings);
-  await mkdir(folder, { recursive: true, mode: 0o700 });
+  if (!existsSync(folder)) await mkdir(folder, { recursive: true, mode: 0o700 });
   const key = randomUUID();
   const path = join(folder, key);
   let mayBeStored = false;
@@ -49,23 +48,35 @@ export async function withStage<Result>(services: Services, work: (stage: Stage)
   return work({ key, path, commit }).finally(() => cleanUp().catch(() => undefined));
 }
 
+/** Each write is a trip to another thread, so small chunks go together. */
+const BATCH_BYTES = 512 * 1024;
+
 /** Streams to the stage's file. */
 export async function fillStage({ path }: Stage, source: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<Received> {
   const hash = createHash('sha256');
+  const file = await open(path, 'w', 0o600);
+  const batch: Buffer[] = [];
   let head = Buffer.alloc(0);
-  let sizeBytes = 0;
-  async function* measured() {
+  let [sizeBytes, written] = [0, 0];
+  async function writeBatch() {
+    const chunks = batch.splice(0);
+    const { bytesWritten } = await file.writev(chunks);
+    // A disk that fills up takes a part without an error. Writing the rest brings the error out.
+    if (written + bytesWritten < sizeBytes) await file.writeFile(Buffer.concat(chunks).subarray(bytesWritten));
+    written = sizeBytes;
+  }
+  try {
     for await (const chunk of source) {
       sizeBytes += chunk.length;
       if (sizeBytes > limits.fileBytes) throw tooLarge();
       if (head.length < SIGNATURE_BYTES) head = Buffer.concat([head, chunk.subarray(0, SIGNATURE_BYTES - head.length)]);
       hash.update(chunk);
-      yield chunk;
+      batch.push(chunk);
+      if (sizeBytes - written >= BATCH_BYTES) await writeBatch();
     }
+    if (sizeBytes > written) await writeBatch();
+  } finally {
+    await file.close();
   }
-  const file = createWriteStream(path, { mode: 0o600, highWaterMark: 1024 * 1024 });
-  // A failed pipeline does not wait for the file, which may then appear after it was removed.
-  const closed = new Promise<void>((resolve) => file.once('close', resolve));
-  await pipeline(measured, file).finally(() => closed);
   return { sizeBytes, head, digest: hash.digest('base64url') };
 }

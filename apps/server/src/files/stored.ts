@@ -46,6 +46,16 @@ export async function lookUpFile(queries: Queries, member: Member, id: string) {
   return file;
 }
 
+export function requireSeen<Found extends Pick<FileRow, 'projectId' | 'deletedAt'> & { visible: Flag }>(
+  member: Member,
+  file: Found | undefined,
+  orInTrash = false,
+): Found {
+  if (file?.projectId !== member.project.id || (file.deletedAt && !orInTrash)) throw notFound('file');
+  if (!file.visible) throw new Refusal(403, 'no_access', 'You have no access to this file');
+  return file;
+}
+
 export async function requireFile(
   queries: Queries,
   member: Member,
@@ -53,9 +63,7 @@ export async function requireFile(
   needed: 'read' | 'edit',
   { orInTrash = false } = {},
 ): Promise<DescribedFile> {
-  const file = await lookUpFile(queries, member, id);
-  if (file?.projectId !== member.project.id || (file.deletedAt && !orInTrash)) throw notFound('file');
-  if (!file.visible) throw new Refusal(403, 'no_access', 'You have no access to this file');
+  const file = requireSeen(member, await lookUpFile(queries, member, id), orInTrash);
   if (needed === 'edit') requireEdit(member, file);
   return file;
 }

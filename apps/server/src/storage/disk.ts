@@ -29,8 +29,7 @@ export function diskStorage(root: string): Storage {
     const path = pathOf(key);
     await prepareFolder(dirname(path));
     await write(path);
-    await flush(path);
-    await flush(dirname(path));
+    await Promise.all([flush(path), flush(dirname(path))]);
   }
 
   return {

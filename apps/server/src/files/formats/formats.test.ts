@@ -58,7 +58,7 @@ test('a large PNG keeps its transparency', async ({ cms }) => {
 test('bad files are refused by their bytes and leave nothing behind', async ({ cms }) => {
   const cut = (bytes: Buffer) => bytes.subarray(0, Math.floor(bytes.length * 0.7));
   const vast = await quarters().jpeg({ progressive: true }).toBuffer();
-  vast.writeUInt32BE(0x2328_2328, vast.indexOf(Buffer.from([0xff, 0xc2])) + 5);
+  vast.writeUInt32BE(0x3a98_3a98, vast.indexOf(Buffer.from([0xff, 0xc2])) + 5);
   const refused = [
     [Buffer.alloc(0), 422, 'empty_file'],
     [Buffer.from('<svg onload="alert(1)"/>'), 415, 'wrong_type'],

@@ -1,8 +1,6 @@
 import pLimit from 'p-limit';
 import type { default as openImage, Sharp } from 'sharp';
-import { rgbaToThumbHash } from 'thumbhash';
-
-const PLACEHOLDER_EDGE = 32;
+import { PLACEHOLDER_EDGE, placeholderFrom } from './placeholder.ts';
 
 let loading: Promise<typeof openImage> | undefined;
 
@@ -35,5 +33,5 @@ export async function placeholderOf(image: Sharp): Promise<string> {
     .ensureAlpha()
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
+  return placeholderFrom({ ...info, rgba: data });
 }

@@ -3,8 +3,9 @@ import { fileLimits, type Crop } from '@cms/contract/files';
 import { limits } from '@cms/contract/limits';
 import type { Metadata, Sharp, SharpOptions } from 'sharp';
 import { Refusal } from '../../http/refusal.ts';
+import { createWorkerPool } from '../../workers/pool.ts';
 import { lanes, loadSharp, placeholderOf } from './imaging.ts';
-import { jpegPicture } from './jpeg.ts';
+import type * as jpegTasks from './jpeg.worker.ts';
 import { pngPicture } from './png.ts';
 import { isSrgb } from './profile.ts';
 import { damaged, tooManyPixels } from './refusals.ts';
@@ -27,6 +28,14 @@ const WIDEST_PNG = 20_000;
 // Some cameras write these flaws into every photo, and the picture is whole.
 const HARMLESS_FLAW = /extraneous bytes|invalid SOS parameters|unknown JFIF|unknown Adobe/i;
 
+// The decoder keeps up to 6 bytes for each pixel of a progressive JPEG.
+const MOST_PIXELS_HELD = 16e6;
+const PATIENCE_MS = 120_000;
+
+const jpegWorker = new URL('./jpeg.worker.ts', import.meta.url);
+const jpegReaders = createWorkerPool<typeof jpegTasks>(jpegWorker, { threads: 2 });
+const jpegRewriter = createWorkerPool<typeof jpegTasks>(jpegWorker, { threads: 1 });
+
 export const withinLongEdge = {
   width: limits.photoLongEdge,
   height: limits.photoLongEdge,
@@ -40,11 +49,8 @@ export function requireMegapixels(size: Size, most: number, kind: string): void 
 }
 
 function requirePixelLimits(header: Metadata, mime: PhotoType): void {
-  const { jpeg, progressiveJpeg, png, interlacedPng } = fileLimits.megapixels;
-  if (mime === 'image/jpeg') {
-    if (header.isProgressive) return requireMegapixels(header, progressiveJpeg, 'a progressive JPEG');
-    return requireMegapixels(header, jpeg, 'a JPEG');
-  }
+  const { jpeg, png, interlacedPng } = fileLimits.megapixels;
+  if (mime === 'image/jpeg') return requireMegapixels(header, jpeg, 'a JPEG');
   if (header.width > WIDEST_PNG) throw tooManyPixels(header, `a PNG may be ${WIDEST_PNG} pixels wide`);
   if (header.isProgressive) return requireMegapixels(header, interlacedPng, 'an interlaced PNG');
   requireMegapixels(header, png, 'a PNG');
@@ -58,9 +64,9 @@ export async function readHeader(path: string): Promise<Metadata> {
 }
 
 /** Runs `use` on the decoded photo, and refuses one of which any pixel is missing. */
-async function decode<Result>(bytes: Buffer, mime: PhotoType, use: (image: Sharp) => Promise<Result>) {
+async function decode<Result>(source: Buffer | string, mime: PhotoType, use: (image: Sharp) => Promise<Result>) {
   const sharp = await loadSharp();
-  const attempt = (failOn: SharpOptions['failOn']) => use(sharp(bytes, { failOn, limitInputPixels: false }));
+  const attempt = (failOn: SharpOptions['failOn']) => use(sharp(source, { failOn, limitInputPixels: false }));
   // To the JPEG decoder, data that ends early is only a warning.
   return attempt(mime === 'image/jpeg' ? 'warning' : 'error')
     .catch((error: Error) => (HARMLESS_FLAW.test(error.message) ? attempt('error') : Promise.reject(error)))
@@ -85,30 +91,49 @@ export async function saveAs(path: string, mime: string, image: Sharp): Promise<
   return save(path, mime, await encode(image, mime));
 }
 
-async function readWhole(path: string, mime: PhotoType) {
+async function readPng(path: string) {
   const bytes = await readFile(path);
-  const picture = mime === 'image/jpeg' ? jpegPicture(bytes) : pngPicture(bytes);
+  const picture = pngPicture(bytes);
   if (!picture) throw damaged('photo');
   return { bytes, picture };
 }
 
-async function keepPixels(path: string, mime: PhotoType, { width, height }: Size): Promise<Content> {
-  const { bytes, picture } = await readWhole(path, mime);
+async function stripPng(path: string) {
+  const { bytes, picture } = await readPng(path);
   const isBare = picture.reduce((sum, part) => sum + part.length, 0) === bytes.length;
   const kept = isBare ? bytes : Buffer.concat(picture);
-  const thumbhash = await decode(kept, mime, placeholderOf);
+  const thumbhash = await decode(kept, 'image/png', placeholderOf);
   if (!isBare) await writeFile(path, kept);
-  return { mime, sizeBytes: kept.length, width, height, thumbhash };
+  return { sizeBytes: kept.length, thumbhash };
 }
 
-async function convert(path: string, mime: PhotoType): Promise<Content> {
-  const { bytes } = await readWhole(path, mime);
+async function stripJpeg(path: string) {
+  const stripped = await jpegReaders.run('strip', path);
+  if (!stripped) throw damaged('photo');
+  const thumbhash = stripped.thumbhash ?? (await lanes.quick(() => decode(path, 'image/jpeg', placeholderOf)));
+  return { ...stripped, thumbhash };
+}
+
+const shrunk = (image: Sharp) => image.autoOrient().resize(withinLongEdge);
+
+async function convertPng(path: string): Promise<Content> {
+  const [mime, { bytes }] = ['image/png' as const, await readPng(path)];
   // Without this, 16-bit pixels would come out in a wider space than sRGB.
-  const inSrgb = (image: Sharp) => image.pipelineColourspace('srgb');
-  const converted = await decode(bytes, mime, (image) =>
-    encode((mime === 'image/png' ? inSrgb(image) : image).autoOrient().resize(withinLongEdge), mime),
+  return save(
+    path,
+    mime,
+    await decode(bytes, mime, (image) => encode(shrunk(image.pipelineColourspace('srgb')), mime)),
   );
-  return save(path, mime, converted);
+}
+
+async function convertJpeg(path: string, { width, height, isProgressive }: Metadata): Promise<Content> {
+  const mime = 'image/jpeg';
+  const isWhole =
+    isProgressive && width * height > MOST_PIXELS_HELD
+      ? await jpegRewriter.run('makeSequential', path, AbortSignal.timeout(PATIENCE_MS))
+      : await jpegReaders.run('hasItsEnd', path);
+  if (!isWhole) throw damaged('photo');
+  return save(path, mime, await decode(path, mime, (image) => encode(shrunk(image), mime)));
 }
 
 /** Leaves at `path` an upright sRGB photo within the long edge, with no metadata. Pixels that are so already are kept. */
@@ -116,12 +141,13 @@ export async function preparePhoto(path: string, mime: PhotoType): Promise<Conte
   const header = await readHeader(path);
   requirePixelLimits(header, mime);
   const { width, height, orientation = 1, space, icc, isProgressive } = header;
+  const isPng = mime === 'image/png';
   const fits = Math.max(width, height) <= limits.photoLongEdge;
   const isUpright = orientation < 2 || orientation > 8;
   if (fits && isUpright && space !== 'cmyk' && (!icc || (await lanes.quick(() => isSrgb(icc)))))
-    return lanes.quick(() => keepPixels(path, mime, header));
-  const holdsMuch = !fits && (isProgressive || mime === 'image/png');
-  return (holdsMuch ? lanes.wholeFrame : lanes.slow)(() => convert(path, mime));
+    return { mime, width, height, ...(await (isPng ? lanes.quick(() => stripPng(path)) : stripJpeg(path))) };
+  const holdsMuch = !fits && (isProgressive || isPng);
+  return (holdsMuch ? lanes.wholeFrame : lanes.slow)(() => (isPng ? convertPng(path) : convertJpeg(path, header)));
 }
 
 /** Writes to `path` the part of a stored photo that `crop` keeps. */
