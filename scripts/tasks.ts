@@ -64,6 +64,11 @@ export const tasks: Record<string, (args: string[]) => unknown> = {
     run('vitest run --config vitest.services.config.ts', { args });
   },
 
+  async install(args) {
+    await build();
+    run('tsx apps/server/test/operations/checkInstall.ts', { args });
+  },
+
   async bench(args) {
     await buildServer();
     await (await import('../bench/main.ts')).bench(args);

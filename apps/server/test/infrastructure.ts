@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { createServer } from 'node:net';
 import pg from 'pg';
 
-export async function freePort(): Promise<number> {
+export async function freePort(wanted = 0): Promise<number> {
   const probe = createServer();
-  await new Promise((resolve) => probe.listen(0, '127.0.0.1', resolve));
+  await once(probe.listen(wanted, '127.0.0.1'), 'listening');
   const { port } = probe.address();
   await new Promise((resolve) => probe.close(resolve));
   return port;
+}
+
+/** A free port whose next one is free too, for the demo and its site. */
+export async function freePortPair(): Promise<number> {
+  const port = await freePort();
+  return freePort(port + 1).then(() => port, freePortPair);
 }
 
 /** Settings for an empty PostgreSQL database and the S3 store under `npm run test:services`; otherwise none. */

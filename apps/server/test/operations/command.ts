@@ -2,7 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
-import { freePort } from '../infrastructure.ts';
+import { freePort, freePortPair } from '../infrastructure.ts';
 
 /** The built command, as it is shipped. */
 const CMS = fileURLToPath(new URL('../../../../dist/server/cms.js', import.meta.url));
@@ -17,7 +17,7 @@ export function cms(env, ...args: string[]): Promise<{ code: number; output: str
 
 /** Starts a serving command and waits until it answers. `program` and `cwd` are for a copy installed elsewhere. */
 export async function startCommand(env, command = 'serve', { program = CMS, cwd = process.cwd() } = {}) {
-  const port = env.PORT ?? String(await freePort());
+  const port = env.PORT ?? String(await (command === 'demo' ? freePortPair() : freePort()));
   const child = spawn(process.execPath, [program, command], { cwd, env: { ...env, PORT: port } });
   const exited = once(child, 'exit').then(([code]) => code);
   const server = {
