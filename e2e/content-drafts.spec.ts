@@ -47,6 +47,36 @@ test('What was typed just before a reload is kept', async ({ page, cms, signIn }
   await title(page).fill('The very last word');
   await page.reload();
   await expect(title(page)).toHaveValue('The very last word');
+  for (const text of ['Soup!', 'Soup!!']) {
+    await write(page, '!');
+    await page.reload();
+    await expect(textBox(page)).toHaveText(text);
+  }
+});
+
+test('What was typed just before the browser’s Back is kept, in a text that was opened from the list', async ({
+  page,
+  cms,
+  signIn,
+}) => {
+  await cms.create('news', menu);
+  await cms.create('news', { title: 'Other', body: '<p>Other</p>' });
+  await signIn('editor');
+  await page.goto(`${cms.url}/app/content/${cms.sections.news}`);
+  const openFromList = async (name: RegExp) => {
+    // The list starts an editor page out of sight, which the item then takes over.
+    await expect(page.frameLocator('iframe').locator('h2')).toBeAttached();
+    await button(page, name).click();
+  };
+  await openFromList(/^Menu, /);
+  await write(page, ' of the day');
+  await page.goBack();
+  await keptOnDevice(page, '<p>Soup of the day</p>');
+  await openFromList(/^Other, /);
+  await expect(textBox(page)).toHaveText('Other');
+  await page.goBack();
+  await openFromList(/^Menu, /);
+  await expect(textBox(page)).toHaveText('Soup of the day');
 });
 
 test('Two tabs on one item keep both texts', async ({ page, cms, signIn, context }) => {

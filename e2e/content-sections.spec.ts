@@ -102,6 +102,9 @@ test('Photos added to the gallery with no connection outlive a reload, and arriv
   await button(page, 'New').click();
   const photos = names.map(async (name, index) => given(`${name}.jpg`, await photo({ width: 900 - 200 * index })));
   await choose(page, 'Photo library', await Promise.all(photos));
+  await expect(dialog(page, 'Add 3 photos')).toBeVisible();
+  await page.reload();
+  await expect(dialog(page, 'Add 3 photos')).toContainText('Chosen for Gallery before the app closed');
   await button(dialog(page, 'Add 3 photos'), /^Publish/).click();
   await expect(button(page, /^\w+, Uploading$/)).toHaveCount(3);
   await page.reload();
@@ -130,7 +133,7 @@ test('The gallery is reordered by dragging or with buttons, and the site follows
   await page.getByTestId('Drag A').hover();
   const target = (await page.getByTestId('Drag C').boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 60 });
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2);
   await page.mouse.up();
   await expect(shown(page, 'A is now 3 of 4')).toBeVisible();
   await button(page, 'Move D up').press('Enter');

@@ -133,6 +133,20 @@ test('every clipboard sample keeps its structure, and a lost picture is mentione
   await saves(expected);
 });
 
+test('a phrase pasted into a line keeps its outer spaces, and takes none from its markup', async ({ page, open }) => {
+  const saves = await open('<p>Ourview</p>');
+  await page.keyboard.press('Control+End');
+  for (let left = 'view'.length; left > 0; left--) await page.keyboard.press('ArrowLeft');
+  await expect.poll(() => textBox(page).evaluate(() => getSelection()?.anchorOffset)).toBe(3);
+  await textBox(page).evaluate(() => document.dispatchEvent(new Event('selectionchange')));
+  await paste(textBox(page), {
+    'text/html': '<span style="color:red"> fine <b>old</b> </span>',
+    'text/plain': ' fine old ',
+  });
+  await paste(textBox(page), { 'text/html': '<body>\n  <p>\n    lake\n  </p>\n</body>', 'text/plain': 'lake' });
+  await saves('<p>Our fine <strong>old</strong> lakeview</p>');
+});
+
 test('whatever the cleaner stores survives an edit', async ({ page, open }) => {
   const bodies = fc.sample(fc.oneof(anyHtml, tagSoup), { seed: 20270106, numRuns: 200 });
   const withoutFiles = (html: string) => html.replaceAll(PHOTO_ID, '').replaceAll(PDF_ID, '');

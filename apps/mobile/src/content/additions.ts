@@ -8,6 +8,7 @@ import { formatCount } from '@/lib/format';
 import { messageOf, problemOf } from '@/services/problem';
 import { createRecord } from '@/services/recordWrites';
 import { isOnline, onReconnect } from '@/stores/connection';
+import { currentManifest } from '@/stores/manifest';
 import { currentUserId } from '@/stores/session';
 import type { PickedFile } from '@/uploads/pickFiles';
 import { uploadsAmong, useUploads } from '@/uploads/uploads';
@@ -21,23 +22,46 @@ const tableOf = (userId: string) => deviceTable<Addition[]>('preferences', userI
 
 export const useAdditions = create<{ waiting: Addition[] }>(() => ({ waiting: [] }));
 
-/** Asks whether the photos go on the site, and keeps the answer on the device until they are uploaded. */
-export async function addPhotos(userId: string, sectionId: string, photos: PickedFile[]): Promise<void> {
-  if (photos.length === 0) return;
+/** Asks whether the photos go on the site. If another tab asks too, the first answer stands. */
+async function decide(userId: string, batch: Addition[], message?: string): Promise<void> {
   const state = await choose({
-    title: `Add ${formatCount(photos.length, 'photo')}`,
+    title: `Add ${formatCount(batch.length, 'photo')}`,
+    message,
     choices: [
       { value: 'published', label: 'Publish', description: 'Each is on your website as soon as it is uploaded.' },
       { value: 'draft', label: 'Keep as drafts', description: 'Give them titles first, and publish them later.' },
     ],
     cancelLabel: null,
   });
-  const added = photos.map(({ id, alt, name }) => ({
+  const asked = new Set(batch.map(({ recordId }) => recordId));
+  const decided = (each: Addition): Addition =>
+    each.undecided && asked.has(each.recordId)
+      ? { ...each, undecided: false, values: { ...each.values, state: state ?? 'draft' } }
+      : each;
+  await tableOf(userId).update(KEY, (waiting) => waiting?.map(decided));
+}
+
+/** Keeps the photos' place in the section on the device, from before the question until they are uploaded. */
+export async function addPhotos(userId: string, sectionId: string, photos: PickedFile[]): Promise<void> {
+  if (photos.length === 0) return;
+  const batch = photos.map(({ id, alt, name }): Addition => ({
     sectionId,
     recordId: randomUUID(),
-    values: { title: alt || titleFromName(name), coverFileId: id, state: state ?? 'draft' },
+    values: { title: alt || titleFromName(name), coverFileId: id, state: 'draft' },
+    undecided: true,
   }));
-  await tableOf(userId).update(KEY, (waiting = []) => [...waiting, ...added]);
+  await tableOf(userId).update(KEY, (waiting = []) => [...waiting, ...batch]);
+  await decide(userId, batch);
+}
+
+/** Repeats the questions that were open when the app closed. */
+async function askAgain(userId: string): Promise<void> {
+  const undecided = ((await tableOf(userId).get(KEY)) ?? []).filter((each) => each.undecided);
+  for (const { id, label } of currentManifest()?.sections ?? []) {
+    const batch = undecided.filter(({ sectionId }) => sectionId === id);
+    if (batch.length > 0 && currentUserId() === userId)
+      await decide(userId, batch, `Chosen for ${label} before the app closed.`);
+  }
 }
 
 async function addArrived(userId: string): Promise<void> {
@@ -86,6 +110,7 @@ export function watchAdditions(userId: string): () => void {
     onReconnect(advance),
   ];
   void show().then(advance);
+  askAgain(userId).catch(() => undefined);
   return () => {
     stops.forEach((stop) => stop());
     clearTimeout(retry);

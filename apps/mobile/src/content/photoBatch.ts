@@ -7,6 +7,8 @@ export interface Addition {
   /** Fixed beforehand, so that sending it twice makes one item. */
   recordId: string;
   values: { title: string; coverFileId: string; state: ContentState };
+  /** Its owner has not said yet whether it is published. */
+  undecided?: boolean;
 }
 
 /** What cameras and the picker call a photo: no words of its owner's. */
@@ -27,6 +29,8 @@ export function nextSteps(additions: Addition[], uploads: Pick<Upload, 'id' | 's
   const firstOnItsWay = additions.findIndex((each) => statusOf(each) === 'waiting' || statusOf(each) === 'sending');
   return {
     cancelled: additions.filter((each) => statusOf(each) === 'cancelled'),
-    ready: additions.slice(0, firstOnItsWay < 0 ? undefined : firstOnItsWay).filter((each) => !statusOf(each)),
+    ready: additions
+      .slice(0, firstOnItsWay < 0 ? undefined : firstOnItsWay)
+      .filter((each) => !statusOf(each) && !each.undecided),
   };
 }

@@ -28,7 +28,9 @@ export async function openDraftKeeper({ table, sectionId, recordId, newId }: Kee
   let own: Draft | undefined;
   let unwritten: EditState | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let writing: Promise<void> = Promise.resolve();
+  let writing: Promise<unknown> = Promise.resolve();
+  let writes = 0;
+  let hasWritten = false;
   let stopped = false;
 
   function showOthers(drafts: Draft[]) {
@@ -49,23 +51,27 @@ export async function openDraftKeeper({ table, sectionId, recordId, newId }: Kee
     const state = unwritten;
     if (!state || stopped) return;
     unwritten = undefined;
+    const turn = ++writes;
+    own = needsDraft(state) ? row(ownKey, state, false) : undefined;
+    hasWritten ||= own !== undefined;
     try {
-      const had = own;
-      if (needsDraft(state)) await table.put(ownKey, (own = row(ownKey, state, false)));
-      else if (had) await table.remove(ownKey).then(() => (own = undefined));
+      if (own) await table.put(ownKey, own);
+      else if (hasWritten) await table.remove(ownKey);
       if (inherited) await forget(inherited);
       inherited = undefined;
       store.setState({ failing: false });
     } catch {
+      if (turn < writes) return;
       unwritten ??= state;
       store.setState({ failing: true });
     }
   }
 
-  function flush(): Promise<void> {
+  /** Does not wait for an earlier write, whose end a closing page may never hear of. The table keeps them in order. */
+  async function flush(): Promise<void> {
     clearTimeout(timer);
     timer = undefined;
-    return (writing = writing.then(write));
+    await (writing = Promise.all([writing, write()]).then(() => undefined));
   }
 
   const unsubscribe = table.subscribe(({ key, inOtherTab }) => {

@@ -9,10 +9,10 @@ export const draftTable = (userId: string) => deviceTable<Draft>('drafts', userI
 
 export const openKeepers = new Set<DraftKeeper>();
 
-/** Writes at once, since the page may not live to hear from its editors, and again when they have answered. */
+/** Writes what the editors have reported at once, since the page may not live to hear more, and again when they have answered. */
 export async function flushDrafts(): Promise<void> {
   const flush = () => Promise.all([...openKeepers].map((keeper) => keeper.flush()));
-  await Promise.all([flush(), flushRichText()]);
+  await Promise.all([flushRichText(), flush()]);
   await flush();
 }
 

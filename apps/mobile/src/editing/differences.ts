@@ -3,7 +3,10 @@ import { sameValue, valueAt, type Values } from '@cms/contract/values';
 const blankAsNull = (value: unknown) => (value === '' || value === undefined ? null : value);
 
 /** An emptied text box and a value that was never set are the same thing. */
-export const sameEntry = (a: unknown, b: unknown): boolean => sameValue(blankAsNull(a), blankAsNull(b));
+export function sameEntry(a: unknown, b: unknown): boolean {
+  // Texts are compared as they are, since a body may be 1 MB and this runs many times for each key.
+  return typeof a === 'string' && typeof b === 'string' ? a === b : sameValue(blankAsNull(a), blankAsNull(b));
+}
 
 /** What must be laid over `from` to give `to`. */
 export function differences(from: Values, to: Values): Values {

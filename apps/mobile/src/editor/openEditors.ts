@@ -25,6 +25,7 @@ const isActive = (session: PageSession) => useActiveEditor.getState().editor?.se
 export function openEditor(session: PageSession): () => void {
   sessions.add(session);
   return () => {
+    session.handOn();
     sessions.delete(session);
     if (isActive(session)) useActiveEditor.setState({ editor: null });
   };

@@ -1,6 +1,7 @@
 import { afterEach, expect, it, vi } from 'vitest';
 import { PageSession } from './pageSession';
 import type { HostMessage } from './protocol';
+import type { Splice } from './splice';
 
 function openPage(html: string) {
   const session = new PageSession();
@@ -11,9 +12,13 @@ function openPage(html: string) {
   session.show(html);
   session.receive({ type: 'ready' });
   const loads = () => sent.filter((message) => message.type === 'load');
-  const type = (text: string, edition = loads().at(-1)!.edition) =>
-    session.receive({ type: 'change', html: text, edition });
-  return { session, sent, reported, type, loaded: () => loads().map((load) => load.html) };
+  const edit = (splice: Splice, edition = loads().at(-1)!.edition) =>
+    session.receive({ type: 'edit', splice, edition });
+  const type = (text: string, edition?: number) => {
+    edit({ from: 0, to: Infinity, text }, edition);
+    session.handOn();
+  };
+  return { session, sent, reported, edit, type, loaded: () => loads().map((load) => load.html) };
 }
 
 afterEach(() => vi.useRealTimers());
@@ -43,6 +48,24 @@ it('ignores a late report about a text that has been replaced', () => {
   type('mine!', 1);
   type('theirs!');
   expect(reported).toEqual(['theirs!']);
+});
+
+it('gathers a run of keys into one change for the form', () => {
+  vi.useFakeTimers();
+  const { edit, reported } = openPage('a.');
+  edit({ from: 1, to: 1, text: 'b' });
+  edit({ from: 2, to: 2, text: 'c' });
+  expect(reported).toEqual([]);
+  vi.advanceTimersByTime(200);
+  expect(reported).toEqual(['abc.']);
+});
+
+it('gives the form the last key at the start of a flush, which a closing page never sees the end of', () => {
+  vi.useFakeTimers();
+  const { session, edit, reported } = openPage('a');
+  edit({ from: 1, to: 1, text: 'b' });
+  void session.flush();
+  expect(reported).toEqual(['ab']);
 });
 
 it('lets a save go ahead when the page does not answer', async () => {

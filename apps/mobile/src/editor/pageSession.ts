@@ -6,7 +6,9 @@ import {
   type PageMessage,
   type PageSettings,
   type SelectionState,
+  type SessionMessage,
 } from '@/editor/protocol';
+import { spliced } from '@/editor/splice';
 
 /** The WebView or iframe that holds the page. */
 export interface PageFrameHandle {
@@ -17,12 +19,14 @@ export interface PageFrameHandle {
 export type PageState = { height: number | null; selection: SelectionState };
 
 const FLUSH_TIMEOUT_MS = 5000;
+/** The form hears of typing this often, so that its work never stands between a key and its paint. */
+const HAND_ON_MS = 200;
 const REMEMBERED_REPORTS = 20;
 
 /** The app's side of one editor page. It owns the text, so the page can die and start again at any time. */
 export class PageSession {
   readonly state = createStore<PageState>(() => ({ height: null, selection: idleSelection }));
-  private readonly listeners = new Set<(message: PageMessage) => void>();
+  private readonly listeners = new Set<(message: SessionMessage) => void>();
   private readonly flushes = new Map<number, () => void>();
   private frame: PageFrameHandle | null = null;
   private settings: PageSettings | undefined;
@@ -30,7 +34,8 @@ export class PageSession {
   private html = '';
   private edition = 0;
   private lastFlush = 0;
-  /** Texts that the page reported and that the form has not handed back yet. */
+  private handOnTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Texts that the form was given and has not handed back yet. */
   private awaitingEcho: string[] = [];
   private waitingCommands: Command[] = [];
 
@@ -41,7 +46,7 @@ export class PageSession {
   }
 
   /** Returns the function that stops listening. */
-  listen(listener: (message: PageMessage) => void): () => void {
+  listen(listener: (message: SessionMessage) => void): () => void {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
   }
@@ -57,6 +62,7 @@ export class PageSession {
     this.awaitingEcho = echoed < 0 ? [] : this.awaitingEcho.slice(echoed + 1);
     if (echoed >= 0 || html === this.html) return;
     this.html = html;
+    this.cancelHandOn();
     this.load();
   }
 
@@ -71,14 +77,24 @@ export class PageSession {
     if (this.ready) this.frame?.send(message);
   }
 
-  /** Resolves once the page has reported its latest text, or has failed to answer. */
+  /** Gives the form, before it returns, every edit that has been heard of. */
+  handOn(): void {
+    if (this.handOnTimer === undefined) return;
+    this.cancelHandOn();
+    this.awaitingEcho = [...this.awaitingEcho.slice(-REMEMBERED_REPORTS), this.html];
+    this.tell({ type: 'change', html: this.html });
+  }
+
+  /** Resolves once the form has the page's latest text, or the page has failed to answer. */
   flush(): Promise<void> {
+    this.handOn();
     if (!this.ready) return Promise.resolve();
     const request = ++this.lastFlush;
     return new Promise((resolve) => {
       const finish = () => {
         clearTimeout(timer);
         this.flushes.delete(request);
+        this.handOn();
         resolve();
       };
       const timer = setTimeout(finish, FLUSH_TIMEOUT_MS);
@@ -99,22 +115,34 @@ export class PageSession {
       case 'ready':
         this.start();
         break;
-      case 'change':
+      case 'edit':
         if (message.edition !== this.edition) return;
-        this.html = message.html;
-        this.awaitingEcho = [...this.awaitingEcho.slice(-REMEMBERED_REPORTS), message.html];
+        this.html = spliced(this.html, message.splice);
+        this.handOnTimer ??= setTimeout(() => this.handOn(), HAND_ON_MS);
+        return;
+      case 'focus':
+        if (!message.focused) this.handOn();
         break;
       case 'flushed':
         return this.flushes.get(message.request)?.();
       case 'height':
         // A screen that is covered by another measures zero on the web.
-        if (message.height > 0) this.state.setState({ height: message.height });
+        if (message.height > 0 && message.edition === this.edition) this.state.setState({ height: message.height });
         break;
       case 'selection':
         this.state.setState({ selection: message.selection });
         break;
     }
+    this.tell(message);
+  }
+
+  private tell(message: SessionMessage): void {
     this.listeners.forEach((listener) => listener(message));
+  }
+
+  private cancelHandOn(): void {
+    clearTimeout(this.handOnTimer);
+    this.handOnTimer = undefined;
   }
 
   private start(): void {

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { create } from 'zustand';
 import { onReconnect } from '@/stores/connection';
 import type { PageSource } from './pageSource';
@@ -19,6 +18,5 @@ export function preloadEditorPage(): void {
 onReconnect(() => useSource.getState().failed && preloadEditorPage());
 
 export function usePageSource(): PageSource {
-  useEffect(preloadEditorPage, []);
   return useSource();
 }

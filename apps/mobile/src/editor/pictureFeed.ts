@@ -8,6 +8,7 @@ const AT_ONCE = 3;
  * Those that fail are tried again when the connection returns. Returns the function that stops the feed.
  */
 export function feedPictures(session: PageSession, load: (fileId: string) => Promise<string>): () => void {
+  const asked = new Set<string>();
   const waiting: string[] = [];
   const failed: string[] = [];
   let loading = 0;
@@ -27,7 +28,12 @@ export function feedPictures(session: PageSession, load: (fileId: string) => Pro
     void next();
   };
 
-  const stopListening = session.listen((message) => message.type === 'needPicture' && fetchPicture(message.fileId));
+  const stopListening = session.listen((message) => {
+    if (message.type === 'ready') asked.clear();
+    if (message.type !== 'needPicture' || asked.has(message.fileId)) return;
+    asked.add(message.fileId);
+    fetchPicture(message.fileId);
+  });
   const stopRetrying = onReconnect(() => failed.splice(0).forEach(fetchPicture));
   return () => {
     waiting.length = 0;

@@ -1,4 +1,5 @@
 import type { LinkTarget, PhotoAttributes } from '@cms/contract/html';
+import type { Splice } from './splice';
 
 /** What the app and the editor page say to each other. The page has no other way to reach anything. */
 
@@ -76,9 +77,9 @@ export type HostMessage =
 
 export type PageMessage =
   | { type: 'ready' }
-  | { type: 'change'; html: string; edition: number }
+  | { type: 'edit'; splice: Splice; edition: number }
   | { type: 'flushed'; request: number }
-  | { type: 'height'; height: number }
+  | { type: 'height'; height: number; edition: number }
   | { type: 'focus'; focused: boolean }
   | { type: 'selection'; selection: SelectionState }
   | { type: 'caret'; caret: Caret }
@@ -86,6 +87,9 @@ export type PageMessage =
   | { type: 'picturesLeftOut'; count: number }
   | { type: 'openLink'; target: LinkTarget }
   | { type: 'ask'; for: Question };
+
+/** What the app's own parts hear: the page's messages, and the whole text after a run of edits. */
+export type SessionMessage = PageMessage | { type: 'change'; html: string };
 
 /** The event by which a phone's WebView is handed a message. */
 export const HOST_EVENT = 'host-message';

@@ -1,7 +1,7 @@
 import { limits } from '@cms/contract/limits';
 import type { Page } from '@cms/contract/paging';
 import type { Pending, Revision, StoredRecord } from '@cms/contract/records';
-import { keepPreviousData, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useInfiniteQuery, useQuery, type QueryKey } from '@tanstack/react-query';
 import type { OpenRecord } from '@/editing/recordServer';
 import { get } from './api';
 import { pageAfter } from './paging';
@@ -78,10 +78,9 @@ export async function fetchRecord(id: string, signal?: AbortSignal): Promise<Ope
   }
 }
 
+export const recordQuery = (sectionId: string, id: string) =>
+  queryOptions({ queryKey: recordKeys.one(sectionId, id), queryFn: ({ signal }) => fetchRecord(id, signal) });
+
 export function useRecord(sectionId: string, id: string, enabled = true) {
-  return useQuery({
-    queryKey: recordKeys.one(sectionId, id),
-    queryFn: ({ signal }) => fetchRecord(id, signal),
-    enabled,
-  });
+  return useQuery({ ...recordQuery(sectionId, id), enabled });
 }

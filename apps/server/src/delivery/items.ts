@@ -85,7 +85,9 @@ export async function toPublicItems(
   const files: Files = new Map();
   for (const [id, file] of await publicFacts(db.read, project.id, fileIds)) {
     const { width, height, alt, focalPoint } = file;
-    const url = photosAt && isPhoto(file) ? `${photosAt}/${id}` : publicMediaUrl(settings.publicUrl, project.key, id);
+    const previewAt =
+      photosAt && (isPhoto(file) ? photosAt : `${settings.publicUrl}/public/${project.key}/preview/pdf`);
+    const url = previewAt ? `${previewAt}/${id}` : publicMediaUrl(settings.publicUrl, project.key, id);
     const srcset = file.widths.map((w) => `${url}?w=${w} ${Math.min(w, width ?? w)}w`).join(', ');
     files.set(id, { url, srcset, width, height, alt, focalPoint: focalPoint ?? CENTRE });
   }

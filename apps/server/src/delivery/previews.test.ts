@@ -88,3 +88,16 @@ test('a link and its photos end after an hour, or when its author is deactivated
   setClock(admins.body.expiresAt);
   expect([(await cms.visitor.get(admins.path)).status, (await cms.visitor.get(url)).status]).toEqual([404, 404]);
 });
+
+test('a previewed link to a PDF says that it is not published yet, and leads to it once it is', async ({ cms }) => {
+  const document = (await cms.as('editor').upload(await pdf(), 'prices.pdf')).body;
+  const body = `<p><a data-file-id="${document.id}">Prices</a></p>`;
+  const { path } = await preview(cms, { values: { body } });
+  const [, address] = /href="(.+?)"/.exec((await cms.visitor.get(path)).body.body)!;
+
+  const before = await fetch(address);
+  expect(before.status).toBe(200);
+  expect(await before.text()).toContain('This PDF is not published yet');
+  await cms.create('news', live('Prices', { body }));
+  expect((await fetch(address)).headers.get('content-type')).toBe('application/pdf');
+});

@@ -11,6 +11,7 @@ import { answerOf, createAnswerCache, jsonAnswer, REVALIDATE, sendAnswer } from 
 import { trackEditions } from './editions.ts';
 import { buildFeed } from './feed.ts';
 import { findLiveItem, listLiveItems, Moved } from './live.ts';
+import { previewPdfRoutes } from './previewPdf.ts';
 import { createPreview, forgetExpiredPreviews, requirePreviewPhoto, showPreview } from './previews.ts';
 import { sendDueWebhooks } from './webhooks.ts';
 
@@ -98,6 +99,8 @@ function previewRoutes(app: App, services: Services, editionOf: EditionOf): void
     async (request, reply) =>
       reply.status(201).send(await db.write((trx) => createPreview(trx, memberOf(request), request.body))),
   );
+
+  previewPdfRoutes(app, services);
 
   app.get(
     '/public/:project/preview/:token',

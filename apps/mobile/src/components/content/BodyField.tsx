@@ -2,6 +2,7 @@ import type { Values } from '@cms/contract/values';
 import { useController, type Control } from 'react-hook-form';
 import { RichTextEditor } from '@/components/editor/RichTextEditor';
 import { editableText } from '@/components/fields/valueText';
+import { bodyPage } from '@/editor/pageSettings';
 
 interface BodyFieldProps {
   control: Control<Values>;
@@ -17,9 +18,8 @@ export function BodyField({ control, ...place }: BodyFieldProps) {
   return (
     <RichTextEditor
       {...place}
-      label="Body"
+      {...bodyPage}
       hideLabel
-      minHeight={240}
       value={editableText(value)}
       onChange={onChange}
       error={error?.message}

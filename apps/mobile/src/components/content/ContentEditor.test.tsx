@@ -1,4 +1,5 @@
-import { aManifest, aSection } from '@test/fixtures';
+import { anItem, news } from '@test/content';
+import { aManifest } from '@test/fixtures';
 import { renderInApp, signIn } from '@test/render';
 import { NO_ANSWER, refusal, stubServer, type Request } from '@test/server';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
@@ -24,24 +25,9 @@ jest.mock('@/components/editor/RichTextEditor', () => ({
     }),
 }));
 
-const content = {
-  body: true,
-  cover: 'optional',
-  dated: true,
-  ordered: false,
-  fixed: false,
-  path: '/news/{slug}',
-} as const;
-const news = { ...aSection({ key: 'news', type: 'content' }), content };
 const published = { title: 'Menu', slug: 'menu', state: 'published', publishAt: '2020-01-01T09:00:00.000Z' };
 
-const aRecord = (values: object, version = 1) => ({
-  ...{ id: 'item', sectionId: news.id, createdBy: null, updatedBy: 'ada', updatedByName: 'Ada', deletedAt: null },
-  createdAt: published.publishAt,
-  updatedAt: published.publishAt,
-  version,
-  values,
-});
+const aRecord = (values: object, version = 1) => anItem(news.id, 'item', values, version);
 const bodyOf = (request: Request) => JSON.parse(request.data);
 async function type(label: string, text: string) {
   const input = await screen.findByLabelText(label);

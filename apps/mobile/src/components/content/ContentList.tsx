@@ -10,9 +10,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { ListScreen } from '@/components/ListScreen';
 import { QueryState } from '@/components/QueryState';
+import { NoMatches } from '@/components/records/NoMatches';
 import { SearchField } from '@/components/SearchField';
 import { addPhotos, useAdditions } from '@/content/additions';
 import { isPhotoSection, type ContentSection } from '@/content/publishing';
+import { useSpareFrame } from '@/editor/spareFrame';
 import { formatCount } from '@/lib/format';
 import { newRecordHref } from '@/lib/newRecordHref';
 import { sectionIcon } from '@/lib/sectionIcon';
@@ -40,6 +42,8 @@ export function ContentList({ section }: { section: ContentSection<ManifestSecti
   const additions = useAdditions(({ waiting }) => waiting).filter(
     (each) => !narrowed && each.sectionId === sectionId && !items?.some(({ id }) => id === each.recordId),
   );
+
+  useSpareFrame(content.body && query.data !== undefined);
 
   const purpose = `photos:${sectionId}`;
   const add = (picked: PickedFile[]) => addPhotos(userId, sectionId, picked);
@@ -99,12 +103,7 @@ export function ContentList({ section }: { section: ContentSection<ManifestSecti
       empty={
         <QueryState query={query}>
           {narrowed ? (
-            <EmptyState
-              icon="search-outline"
-              title="Nothing matches"
-              message="Try other words, or another state."
-              action={{ label: 'Show all', onPress: showAll }}
-            />
+            <NoMatches advice="Try other words, or another state." onShowAll={showAll} />
           ) : (
             <EmptyState
               icon={sectionIcon(section)}

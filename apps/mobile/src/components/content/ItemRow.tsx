@@ -1,16 +1,15 @@
 import type { StoredRecord } from '@cms/contract/records';
 import { recordName } from '@cms/contract/sections';
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { ItemPicture } from '@/components/content/ItemPicture';
 import { StatusBadge } from '@/components/content/StatusBadge';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { openItem } from '@/content/openItem';
 import { statusLabels, type ContentSection } from '@/content/publishing';
 import { statusOf } from '@/editing/outcomeWords';
 import { describeDay, describeInstant } from '@/editing/schedule';
 import { formatWhen } from '@/lib/format';
-import { recordHref } from '@/lib/sectionHref';
 import { useTimeZone } from '@/stores/timeZone';
 import { space } from '@/theme/tokens';
 
@@ -40,7 +39,7 @@ export function ItemRow({ section, record, now }: ItemProps) {
       title={name}
       label={[name, statusLabels[status], date(), hasPending && PENDING].filter(Boolean).join(', ')}
       leading={<ItemPicture section={section} values={values} size={60} />}
-      onPress={() => router.push(recordHref(section, id))}
+      onPress={() => openItem(section, id)}
     >
       <View style={styles.facts}>
         <StatusBadge status={status} />

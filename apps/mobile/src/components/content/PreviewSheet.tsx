@@ -25,7 +25,7 @@ export function PreviewSheet({ preview, onClose }: { preview: Preview | null; on
         <>
           <Text tone="supporting">
             Anyone with this link sees your changes as they are now, until {formatTime(preview.expiresAt)}. Nothing is
-            published.
+            published, and a new PDF opens only after you publish.
           </Text>
           <Card>
             <Text variant="mono" selectable>

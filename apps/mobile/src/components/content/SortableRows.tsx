@@ -2,8 +2,8 @@ import type { StoredRecord } from '@cms/contract/records';
 import { recordName, type Section } from '@cms/contract/sections';
 import { useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { DragHandle } from '@/components/content/DragHandle';
 import { ItemPicture } from '@/components/content/ItemPicture';
 import { useRowDrag } from '@/components/content/useRowDrag';
 import { Icon } from '@/components/Icon';
@@ -58,26 +58,15 @@ function SortableRow({ section, record, index, isLast, height, dragging, onMove 
   const place = useAnimatedStyle(() => ({
     transform: [{ translateY: lifted ? offset.get() : aside === null ? 0 : withTiming(aside, easeOut.small) }],
   }));
-  const pan = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(2)
-    .onStart(({ absoluteY }) => moveTo(index, absoluteY))
-    .onUpdate(({ absoluteY }) => moveTo(index, absoluteY))
-    .onEnd(({ absoluteY }, dropped) => {
-      moveTo(index, absoluteY);
-      release(dropped);
-    });
 
   return (
     <Animated.View role="listitem" style={[styles.row, { height }, lifted && styles.lifted, place]}>
-      <GestureDetector gesture={pan}>
-        <View aria-hidden collapsable={false} testID={`Drag ${name}`} style={styles.handle}>
-          <Icon name="reorder-two" size={24} tone={lifted ? 'accent' : 'faint'} />
-          <View style={styles.picture}>
-            <ItemPicture section={section} values={record.values} size={52} />
-          </View>
+      <DragHandle testID={`Drag ${name}`} style={styles.handle} onDrag={(y) => moveTo(index, y)} onRelease={release}>
+        <Icon name="reorder-two" size={24} tone={lifted ? 'accent' : 'faint'} />
+        <View style={styles.picture}>
+          <ItemPicture section={section} values={record.values} size={52} />
         </View>
-      </GestureDetector>
+      </DragHandle>
       <Text variant="row" numberOfLines={2} style={styles.name}>
         {name}
       </Text>

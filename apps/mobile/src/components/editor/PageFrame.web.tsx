@@ -1,27 +1,26 @@
-import { useLayoutEffect, useRef, type CSSProperties } from 'react';
-import type { PageMessage } from '@/editor/protocol';
+import { useEffect, useRef } from 'react';
+import type { Frame } from '@/editor/frame.web';
+import { placeFrame } from '@/editor/spareFrame.web';
 import type { PageFrameProps } from './PageFrame';
 
-const fill: CSSProperties = { display: 'block', width: '100%', height: '100%', border: 0, outline: 'none' };
+const fill = { width: '100%', height: '100%' };
 
 export function PageFrame({ html, label, session }: PageFrameProps) {
-  const frame = useRef<HTMLIFrameElement>(null);
+  const place = useRef<HTMLDivElement>(null);
+  const placed = useRef<Frame>(null);
 
-  useLayoutEffect(() => {
-    const detach = session.attach({
-      // A sandboxed page has no origin to address it by.
-      send: (message) => frame.current?.contentWindow?.postMessage(message, '*'),
-      focus: () => frame.current?.focus({ preventScroll: true }),
-    });
-    const receive = ({ source, data }: MessageEvent<PageMessage>) => {
-      if (source !== null && source === frame.current?.contentWindow) session.receive(data);
-    };
-    window.addEventListener('message', receive);
+  // Not a layout effect: the session must have its text before a page that is ready already asks for it.
+  useEffect(() => {
+    if (!place.current) return;
+    const frame = (placed.current = placeFrame(place.current, html));
+    const detach = session.attach({ send: frame.send, focus: () => frame.element.focus({ preventScroll: true }) });
+    frame.listen((message) => session.receive(message));
     return () => {
-      window.removeEventListener('message', receive);
       detach();
+      frame.close();
     };
-  }, [session]);
+  }, [session, html]);
+  useEffect(() => placed.current?.element.setAttribute('title', label), [session, html, label]);
 
-  return <iframe ref={frame} title={label} srcDoc={html} sandbox="allow-scripts" style={fill} />;
+  return <div ref={place} style={fill} />;
 }

@@ -1,3 +1,4 @@
+import { loadedEdition, pageHears, pageSays, webView, webViewMounted } from '@test/fakes/webView';
 import { renderInApp } from '@test/render';
 import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 import { useState } from 'react';
@@ -6,42 +7,13 @@ import { RichTextEditor } from '@/components/editor/RichTextEditor';
 import { RichTextToolbar } from '@/components/editor/RichTextToolbar';
 import { RichTextView } from '@/components/editor/RichTextView';
 import { flushRichText } from '@/editor/openEditors';
-import { HOST_EVENT, idleSelection, type HostMessage, type PageMessage } from '@/editor/protocol';
+import { idleSelection } from '@/editor/protocol';
 import { pickFiles } from '@/uploads/pickFiles';
 import { pictureDataUri } from '@/uploads/pictures';
 
-const mockScripts: string[] = [];
-const mockMounted = jest.fn();
-
 jest.mock('@/uploads/pickFiles');
 jest.mock('@/uploads/pictures');
-jest.mock('react-native-webview', () => {
-  const { Component, createElement } = require('react');
-  class WebView extends Component {
-    componentDidMount = mockMounted;
-    injectJavaScript = (script: string) => mockScripts.push(script);
-    requestFocus = () => {};
-    render = () => createElement('WebView', this.props);
-  }
-  return { WebView };
-});
-
-const webView = () => screen.UNSAFE_getByType('WebView' as any).props;
-const pageSays = (message: PageMessage) =>
-  act(async () => webView().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
-
-/** Runs the scripts injected since the last call, as a WebView would, and gives what the page hears. */
-function pageHears(): HostMessage[] {
-  const heard: HostMessage[] = [];
-  const window = { dispatchEvent: ({ type, detail }: any) => type === HOST_EVENT && heard.push(detail) };
-  function CustomEvent(type: string, { detail }: any) {
-    return { type, detail };
-  }
-  for (const script of mockScripts.splice(0)) new Function('window', 'CustomEvent', script)(window, CustomEvent);
-  return heard;
-}
-
-const loadedEdition = () => pageHears().find((message) => message.type === 'load')!.edition;
+jest.mock('react-native-webview', () => require('@test/fakes/webView'));
 
 async function openEditor(initial: string) {
   const onChange = jest.fn();
@@ -63,11 +35,6 @@ async function openEditor(initial: string) {
   return onChange;
 }
 
-beforeEach(() => {
-  mockScripts.length = 0;
-  mockMounted.mockClear();
-});
-
 it('hands the page its theme and its text once it is ready, whatever characters the text holds', async () => {
   const html = '<p><a href="/a">`${x}` \\ \'é\'\u2028</a></script></p>';
   const onChange = await openEditor(html);
@@ -87,9 +54,9 @@ it('ships the page with the app, with no network and no way to navigate', async 
 
 it('starts a new WebView with the latest text when the system ends the old one', async () => {
   await openEditor('<p>Old</p>');
-  await pageSays({ type: 'change', html: '<p>Typed</p>', edition: loadedEdition() });
+  await pageSays({ type: 'edit', splice: { from: 3, to: 6, text: 'Typed' }, edition: loadedEdition() });
   act(() => webView()[Platform.OS === 'ios' ? 'onContentProcessDidTerminate' : 'onRenderProcessGone']());
-  expect(mockMounted).toHaveBeenCalledTimes(2);
+  expect(webViewMounted).toHaveBeenCalledTimes(2);
   await pageSays({ type: 'ready' });
   expect(pageHears()).toMatchObject([{ type: 'settings' }, { type: 'load', html: '<p>Typed</p>' }]);
 });
@@ -98,7 +65,7 @@ it('has the last keystroke by the time that a flush resolves, and does not send 
   const onChange = await openEditor('');
   const edition = loadedEdition();
   const saved = flushRichText().then(() => onChange.mock.lastCall);
-  await pageSays({ type: 'change', html: '<p>Last</p>', edition });
+  await pageSays({ type: 'edit', splice: { from: 0, to: 0, text: '<p>Last</p>' }, edition });
   await pageSays({ type: 'flushed', request: 1 });
   expect(await saved).toEqual(['<p>Last</p>']);
   expect(pageHears()).toEqual([{ type: 'flush', request: 1 }]);

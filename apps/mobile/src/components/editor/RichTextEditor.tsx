@@ -1,5 +1,5 @@
 import type { LinkTarget } from '@cms/contract/html';
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { LinkSheet } from '@/components/editor/LinkSheet';
 import { PhotoSheet } from '@/components/editor/PhotoSheet';
@@ -8,6 +8,7 @@ import { useCaretInView } from '@/components/editor/useCaretInView';
 import { usePageMessages } from '@/components/editor/usePageMessages';
 import { FieldFrame, type FieldFrameProps } from '@/components/FieldFrame';
 import { toast } from '@/components/toast';
+import { bodyPage } from '@/editor/pageSettings';
 import { enterEditor, leaveEditor, openEditor, useActiveEditor } from '@/editor/openEditors';
 import { PageSession } from '@/editor/pageSession';
 import { idleSelection, type Command, type SelectionState } from '@/editor/protocol';
@@ -38,7 +39,7 @@ export function RichTextEditor({
   onChange,
   sectionId,
   recordId,
-  placeholder = 'Write here…',
+  placeholder = bodyPage.placeholder,
   minHeight = 160,
   ...frame
 }: RichTextEditorProps) {
@@ -47,7 +48,8 @@ export function RichTextEditor({
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const focused = useActiveEditor(({ editor }) => editor?.session === session);
   const page = useRef<View>(null);
-  useEffect(() => openEditor(session), [session]);
+  // A layout effect ends while the form still listens, so the last keys before a swipe back reach it.
+  useLayoutEffect(() => openEditor(session), [session]);
   useCaretInView(session, page);
 
   const openSheet = (kind: OpenSheet['kind']) => {

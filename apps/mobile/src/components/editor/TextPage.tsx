@@ -1,16 +1,15 @@
 import { useEffect, useLayoutEffect, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Banner } from '@/components/Banner';
 import { PageFrame } from '@/components/editor/PageFrame';
 import { Spinner } from '@/components/Spinner';
 import type { PageSession } from '@/editor/pageSession';
+import { usePageLook } from '@/editor/pageSettings';
 import { preloadEditorPage, usePageSource } from '@/editor/pageSource';
 import { feedPictures } from '@/editor/pictureFeed';
 import type { PageSettings } from '@/editor/protocol';
-import { palettes } from '@/theme/palette';
 import { layout } from '@/theme/tokens';
-import { useScheme } from '@/theme/usePalette';
 import { pictureDataUri } from '@/uploads/pictures';
 
 interface TextPageProps extends Omit<PageSettings, 'look'> {
@@ -19,20 +18,17 @@ interface TextPageProps extends Omit<PageSettings, 'look'> {
   ref?: Ref<View>;
 }
 
-const MAX_FONT_SCALE = 2;
-
 /** The editor page in the app's theme, as tall as its text. */
 export function TextPage({ session, html, label, placeholder, editable, minHeight, ref }: TextPageProps) {
   const source = usePageSource();
-  const scheme = useScheme();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const look = usePageLook();
   const height = useStore(session.state, (state) => state.height);
 
   useLayoutEffect(() => {
-    const look = { scheme, fontScale, colors: palettes[scheme] };
     session.configure({ label, placeholder, editable, minHeight, look });
-  }, [session, label, placeholder, editable, minHeight, scheme, fontScale]);
+  }, [session, label, placeholder, editable, minHeight, look]);
   useLayoutEffect(() => session.show(html), [session, html]);
+  useEffect(preloadEditorPage, []);
   useEffect(() => feedPictures(session, pictureDataUri), [session]);
 
   if (source.failed) {

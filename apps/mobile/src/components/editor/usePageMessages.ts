@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import type { PageSession } from '@/editor/pageSession';
-import type { PageMessage } from '@/editor/protocol';
+import type { SessionMessage } from '@/editor/protocol';
 
-export function usePageMessages(session: PageSession, listener: (message: PageMessage) => void): void {
+export function usePageMessages(session: PageSession, listener: (message: SessionMessage) => void): void {
   const receive = useEffectEvent(listener);
   useEffect(() => session.listen((message) => receive(message)), [session]);
 }

@@ -8,6 +8,7 @@ import { QueryState } from '@/components/QueryState';
 import { ListControls } from '@/components/records/ListControls';
 import { filterableFields, filterTerms, type Filters } from '@/components/records/listFilters';
 import { NEWEST_FIRST, sortChoices, sortTerm } from '@/components/records/listSort';
+import { NoMatches } from '@/components/records/NoMatches';
 import { RecordRow } from '@/components/records/RecordRow';
 import { SearchField } from '@/components/SearchField';
 import { formatCount } from '@/lib/format';
@@ -69,12 +70,7 @@ export function SectionList({ section }: { section: ManifestSection }) {
       empty={
         <QueryState query={query}>
           {narrowed ? (
-            <EmptyState
-              icon="search-outline"
-              title="Nothing matches"
-              message="Try other words, or fewer filters."
-              action={{ label: 'Show all', onPress: showAll }}
-            />
+            <NoMatches advice="Try other words, or fewer filters." onShowAll={showAll} />
           ) : (
             <EmptyState
               icon={sectionIcon(section)}

@@ -1,45 +1,68 @@
 import type { Node } from '@tiptap/pm/model';
+import type { EditorState } from '@tiptap/pm/state';
+import { spliceBetween } from '../splice';
 import { htmlOf } from './documentHtml';
 import { tellHost } from './host';
 
-/** Long enough for the keystroke to paint first. */
-const FIRST_REPORT_MS = 50;
-const REPORT_EVERY_MS = 200;
+/** A block of this many characters, such as a list of a thousand items, is too slow to write out for each key. */
+const HUGE_BLOCK = 20_000;
+const HUGE_BLOCK_EVERY_MS = 200;
+/** The loaded blocks are written ahead of the first key, in slices that hold nothing up. */
+const PREPARE = { afterMs: 300, sliceMs: 6, pauseMs: 10 };
 
 type Loaded = { html: string; edition: number; doc: Node };
 
-/** Tells the app about edits to one loaded text, soon after they are made but never while a key is being handled. */
+const piecesOf = (doc: Node) => doc.children.map(htmlOf).filter((html) => html !== '');
+
+/** Tells the app about each edit to one loaded text as it is made, so that the app holds all if the page ends. */
 export class ChangeReporter {
-  private readonly loaded: Loaded;
+  readonly loaded: Loaded;
   private doc: Node;
-  private reported: string;
-  private reportedAt = -Infinity;
-  private untouchedHtml: string | undefined;
+  private reported: string[];
+  private untouched: string[] | undefined;
   private timer: number | undefined;
+  private preparing: number;
 
   constructor(loaded: Loaded) {
     this.loaded = loaded;
     this.doc = loaded.doc;
-    this.reported = loaded.html;
+    this.reported = [loaded.html];
+    this.preparing = window.setTimeout(() => this.prepare(0), PREPARE.afterMs);
   }
 
-  edited(doc: Node): void {
+  isUntouched(html: string): boolean {
+    return this.doc === this.loaded.doc && html === this.loaded.html;
+  }
+
+  edited({ doc, selection: { $head } }: EditorState): void {
     this.doc = doc;
-    const wait = Math.max(FIRST_REPORT_MS, this.reportedAt + REPORT_EVERY_MS - performance.now());
-    this.timer ??= window.setTimeout(() => this.report(), wait);
+    if ($head.depth === 0 || $head.node(1).nodeSize < HUGE_BLOCK) this.report();
+    else this.timer ??= window.setTimeout(() => this.report(), HUGE_BLOCK_EVERY_MS);
   }
 
   report(): void {
-    if (this.timer === undefined) return;
+    if (this.doc === this.loaded.doc && !this.untouched) return;
+    this.stop();
+    this.untouched ??= piecesOf(this.loaded.doc);
+    const current = piecesOf(this.doc);
+    // A text that reads as it did when loaded goes back byte for byte, whatever markup it came in.
+    const pieces = spliceBetween(this.untouched, current) ? current : [this.loaded.html];
+    const splice = spliceBetween(this.reported, pieces);
+    this.reported = pieces;
+    if (splice) tellHost({ type: 'edit', splice, edition: this.loaded.edition });
+  }
+
+  stop(): void {
+    window.clearTimeout(this.preparing);
     window.clearTimeout(this.timer);
     this.timer = undefined;
-    this.untouchedHtml ??= htmlOf(this.loaded.doc);
-    const current = htmlOf(this.doc);
-    // A text that reads as it did when loaded goes back byte for byte, whatever markup it came in.
-    const html = current === this.untouchedHtml ? this.loaded.html : current;
-    if (html === this.reported) return;
-    this.reported = html;
-    this.reportedAt = performance.now();
-    tellHost({ type: 'change', html, edition: this.loaded.edition });
+  }
+
+  private prepare(from: number): void {
+    const { doc } = this.loaded;
+    const until = performance.now() + PREPARE.sliceMs;
+    let next = from;
+    while (next < doc.childCount && performance.now() < until) htmlOf(doc.child(next++));
+    if (next < doc.childCount) this.preparing = window.setTimeout(() => this.prepare(next), PREPARE.pauseMs);
   }
 }

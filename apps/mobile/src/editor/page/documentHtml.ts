@@ -13,16 +13,12 @@ export function documentOf(html: string, schema: Schema): Node {
 /** An edit replaces only the block that it touches, so the others are written once. */
 const written = new WeakMap<Node, string>();
 
-/** The document as the server would store it. */
-export function htmlOf(doc: Node): string {
-  let html = '';
-  doc.forEach((block) => {
-    let blockHtml = written.get(block);
-    if (blockHtml === undefined) {
-      blockHtml = writeHtml(readHtml(writeHtml([block.toJSON() as Block])).blocks);
-      written.set(block, blockHtml);
-    }
-    html += blockHtml;
-  });
+/** A block of the document as the server would store it. */
+export function htmlOf(block: Node): string {
+  let html = written.get(block);
+  if (html === undefined) {
+    html = writeHtml(readHtml(writeHtml([block.toJSON() as Block])).blocks);
+    written.set(block, html);
+  }
   return html;
 }

@@ -8,7 +8,7 @@ import { documentOf } from './documentHtml';
 import { listenToHost, tellHost } from './host';
 import { linkTargetOf } from './link';
 import { applyLook } from './look';
-import { receivePicture } from './pictures';
+import { askForMissingPictures, receivePicture } from './pictures';
 import { caretOf, selectionOf } from './selection';
 
 const COMPOSITION_POLL_MS = 50;
@@ -25,7 +25,7 @@ class Page {
     this.settings = settings;
     applyLook(settings);
     this.editor = createEditor({ getSettings: () => this.settings, beforeAsking: () => this.tellSelection() });
-    this.editor.on('update', () => this.changes?.edited(this.editor.state.doc));
+    this.editor.on('update', () => this.changes?.edited(this.editor.state));
     this.editor.on('transaction', () => this.tellSelectionSoon());
     this.editor.on('focus', () => tellHost({ type: 'focus', focused: true }));
     this.editor.on('blur', () => {
@@ -42,6 +42,7 @@ class Page {
     switch (message.type) {
       case 'settings':
         this.settings = message.settings;
+        if (this.editor.isEditable !== this.settings.editable) this.editor.setEditable(this.settings.editable, false);
         return applyLook(message.settings);
       case 'load':
         return this.load(message.html, message.edition);
@@ -68,16 +69,22 @@ class Page {
       this.loadTimer = window.setTimeout(() => this.load(html, edition), COMPOSITION_POLL_MS);
       return;
     }
-    const doc = documentOf(html, schema);
+    // The app may have sent this very text ahead, while it was still drawing the screen.
+    const doc = this.changes?.isUntouched(html) ? state.doc : documentOf(html, schema);
     // A new state, so that Undo cannot reach back into the text that was replaced.
     view.updateState(EditorState.create({ doc, selection: Selection.atEnd(doc), plugins: state.plugins }));
+    this.changes?.stop();
     this.changes = new ChangeReporter({ html, edition, doc });
+    this.toldSelection = '';
+    askForMissingPictures();
     this.tellHeight();
     this.tellSelectionSoon();
   }
 
   private tellHeight(): void {
-    if (this.changes) tellHost({ type: 'height', height: Math.ceil(document.body.getBoundingClientRect().height) });
+    if (!this.changes) return;
+    const height = Math.ceil(document.body.getBoundingClientRect().height);
+    tellHost({ type: 'height', height, edition: this.changes.loaded.edition });
   }
 
   private tellSelectionSoon(): void {

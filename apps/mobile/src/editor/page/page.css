@@ -40,6 +40,11 @@ body {
   overflow-wrap: break-word;
 }
 
+/* Each block is painted apart, so that a key repaints its own paragraph only. */
+.text > * {
+  position: relative;
+}
+
 .editable .text {
   padding: 12px 16px;
 }
@@ -192,6 +197,10 @@ figcaption,
   color: var(--accent);
 }
 
+html:not(.editable) .photo-hint {
+  display: none;
+}
+
 .ProseMirror-selectednode {
   outline: none;
 }
@@ -232,7 +241,7 @@ th {
   background: color-mix(in srgb, var(--accent) 25%, transparent);
 }
 
-.ProseMirror-gapcursor {
+.text .ProseMirror-gapcursor {
   position: absolute;
   display: none;
   width: 24px;

@@ -1,6 +1,7 @@
 import { readHtml } from '@cms/contract/html/read';
 import { writeHtml } from '@cms/contract/html/write';
 import type { Editor } from '@tiptap/core';
+import { Fragment, Slice, type Node, type Schema } from '@tiptap/pm/model';
 import type { EditorProps } from '@tiptap/pm/view';
 import { setLink } from './commands';
 import { tellHost } from './host';
@@ -9,6 +10,26 @@ import { obviousAddress } from './link';
 /** How ProseMirror marks what it copied, which says where the copied part was cut open. */
 const COPIED_IN_AN_EDITOR = /^(<meta[^>]*>)*<[^>]* data-pm-slice="/;
 const FOREIGN_MARKUP = /<(iframe|video|audio)\b| (src|style)="/;
+
+const OUTER_SPACE = { before: /^[ \u00a0]/, after: /[ \u00a0]$/ };
+
+/**
+ * The cleaner trims each paragraph, but a paste joins the line at the caret, where its outer spaces part it from its
+ * neighbours. The markup cannot tell those spaces from indentation; the clipboard's plain text can.
+ */
+function withOuterSpaces(slice: Slice, copied: string, schema: Schema): Slice {
+  const space = Fragment.from(schema.text(' '));
+  const lacks = (edge: RegExp, line: Node | null): line is Node =>
+    !!line?.isTextblock && edge.test(copied) && !edge.test(line.textContent);
+  let { content } = slice;
+  const first = content.firstChild;
+  if (slice.openStart > 0 && lacks(OUTER_SPACE.before, first))
+    content = content.replaceChild(0, first.copy(space.append(first.content)));
+  const last = content.lastChild;
+  if (slice.openEnd > 0 && lacks(OUTER_SPACE.after, last))
+    content = content.replaceChild(content.childCount - 1, last.copy(last.content.append(space)));
+  return new Slice(content, slice.openStart, slice.openEnd);
+}
 
 function cleanPaste(html: string): string {
   if (COPIED_IN_AN_EDITOR.test(html) && !FOREIGN_MARKUP.test(html)) return html;
@@ -31,8 +52,16 @@ function refusePictureFiles(data: DataTransfer | null): boolean {
 }
 
 export function pasteProps(getEditor: () => Editor): EditorProps {
+  let copied = '';
+  const noteText = (data: DataTransfer | null) =>
+    void (copied = data?.getData('text/plain') || (data?.getData('text/html').replace(/<[^<>]*>/g, '') ?? ''));
   return {
+    handleDOMEvents: {
+      paste: (_view, event) => noteText(event.clipboardData),
+      drop: (_view, event) => noteText(event.dataTransfer),
+    },
     transformPastedHTML: cleanPaste,
+    transformPasted: (slice, { state }) => withOuterSpaces(slice, copied, state.schema),
     handleDrop: (_view, event) => refusePictureFiles(event.dataTransfer),
     handlePaste(_view, { clipboardData }, slice) {
       if (refusePictureFiles(clipboardData)) return true;

@@ -17,11 +17,11 @@ function create(tag: string, className: string, textContent = ''): HTMLElement {
   return Object.assign(document.createElement(tag), { className, textContent });
 }
 
-function photoView({ fileId, src, alt, caption }: PhotoAttributes, editable: boolean): NodeView {
+function photoView({ fileId, src, alt, caption }: PhotoAttributes): NodeView {
   const dom = create('figure', 'photo');
   const frame = dom.appendChild(create('div', 'photo-frame'));
   if (caption) dom.append(create('figcaption', '', caption));
-  if (editable && !alt) dom.append(create('div', 'photo-hint', 'Tap to describe this photo'));
+  if (!alt) dom.append(create('div', 'photo-hint', 'Tap to describe this photo'));
   const explain = (why: string) => frame.replaceChildren(create('span', 'photo-absent', alt ? `${alt}\n${why}` : why));
 
   if (!fileId) {
@@ -55,6 +55,6 @@ export const Photo = Node.create({
   },
 
   addNodeView() {
-    return ({ node, editor }) => photoView(node.attrs as PhotoAttributes, editor.options.editable);
+    return ({ node }) => photoView(node.attrs as PhotoAttributes);
   },
 });

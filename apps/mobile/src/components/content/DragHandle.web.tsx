@@ -1,0 +1,32 @@
+import type { CSSProperties, PointerEvent } from 'react';
+import { View } from 'react-native';
+import type { DragHandleProps } from './DragHandle';
+
+const grip: CSSProperties = {
+  display: 'flex',
+  alignSelf: 'stretch',
+  touchAction: 'none',
+  userSelect: 'none',
+  cursor: 'grab',
+};
+
+const isHeld = ({ currentTarget, pointerId }: PointerEvent) => currentTarget.hasPointerCapture(pointerId);
+
+/** In a browser, gesture-handler ignores the move that leaves its view, and a fast drag would land short. */
+export function DragHandle({ onDrag, onRelease, ...view }: DragHandleProps) {
+  return (
+    <div
+      style={grip}
+      onPointerDown={(event) => event.button === 0 && event.currentTarget.setPointerCapture(event.pointerId)}
+      onPointerMove={(event) => isHeld(event) && onDrag(event.clientY)}
+      onPointerUp={(event) => {
+        if (!isHeld(event)) return;
+        onDrag(event.clientY);
+        onRelease(true);
+      }}
+      onPointerCancel={() => onRelease(false)}
+    >
+      <View aria-hidden {...view} />
+    </div>
+  );
+}

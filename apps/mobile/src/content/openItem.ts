@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+import { sendTextAhead } from '@/editor/spareFrame';
+import { opened, valuesOf } from '@/editing/editState';
+import { recordHref } from '@/lib/sectionHref';
+import { queryClient } from '@/services/queryClient';
+import { recordQuery } from '@/services/records';
+import type { ContentSection } from './publishing';
+
+/** Goes to an item. Its body is fetched and laid out while its screen is being drawn. */
+export function openItem(section: ContentSection, id: string): void {
+  queryClient.ensureQueryData(recordQuery(section.id, id)).then(
+    (record) => {
+      const { body } = valuesOf(opened(record));
+      if (typeof body === 'string') sendTextAhead(body);
+    },
+    // The screen says what went wrong.
+    () => undefined,
+  );
+  router.push(recordHref(section, id));
+}

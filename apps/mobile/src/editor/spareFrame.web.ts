@@ -1,0 +1,75 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { createFrame, type Frame } from '@/editor/frame.web';
+import { bodyPage, usePageLook } from '@/editor/pageSettings';
+import { preloadEditorPage, usePageSource } from '@/editor/pageSource';
+import type { PageLook } from '@/editor/protocol';
+import { registerSessionPart } from '@/session/parts';
+import { layout } from '@/theme/tokens';
+
+/** Lets the list paint first. */
+const START_AFTER_MS = 300;
+/** No session gives a text this edition, so none heeds what the page says about it. */
+const NO_EDITION = 0;
+/** Showing some of everything has the page compile its code and load its font. */
+const REHEARSAL = `<h2>A</h2><p>a <strong>b</strong> <em>c</em> <a href="/">d</a></p><ul><li>e</li></ul>
+<table><tbody><tr><td>f</td></tr></tbody></table>`;
+const BODY_BORDERS = 2;
+
+let spare: { frame: Frame; holder: HTMLElement } | undefined;
+
+/** Anywhere else, a frame that is moved starts again. */
+const canMoveFrames = () => 'moveBefore' in Element.prototype;
+
+function startSpare(html: string, look: PageLook): void {
+  if (spare || !canMoveFrames()) return;
+  const frame = createFrame(html);
+  const holder = Object.assign(document.createElement('div'), { inert: true, ariaHidden: 'true' });
+  // As wide as the body will be, so that a text that is sent ahead is laid out once.
+  const width = `calc(min(100%, ${layout.formWidth}px) - ${2 * layout.gutter + BODY_BORDERS}px)`;
+  Object.assign(holder.style, { position: 'fixed', top: '0', width, visibility: 'hidden' });
+  frame.listen(({ type }) => {
+    if (type !== 'ready') return;
+    frame.send({ type: 'settings', settings: { ...bodyPage, editable: true, look } });
+    sendTextAhead(REHEARSAL);
+  });
+  document.body.appendChild(holder).append(frame.element);
+  spare = { frame, holder };
+}
+
+/** While its screen is in front, keeps an editor page started out of sight, for the next text that is opened. */
+export function useSpareFrame(wanted: boolean): void {
+  const { html } = usePageSource();
+  const look = usePageLook();
+  useFocusEffect(
+    useCallback(() => {
+      if (!wanted) return;
+      const timer = setTimeout(() => (html === null ? preloadEditorPage() : startSpare(html, look)), START_AFTER_MS);
+      return () => clearTimeout(timer);
+    }, [wanted, html, look]),
+  );
+}
+
+/** Has the spare page lay out the text that it is about to be asked for. */
+export function sendTextAhead(html: string): void {
+  spare?.frame.send({ type: 'load', html, edition: NO_EDITION });
+}
+
+/** Puts a frame in `place`: the spare if there is one, or else a new one. */
+export function placeFrame(place: HTMLElement, html: string): Frame {
+  const frame = spare?.frame ?? createFrame(html);
+  if (spare) place.moveBefore(frame.element, null);
+  else place.append(frame.element);
+  spare?.holder.remove();
+  spare = undefined;
+  return frame;
+}
+
+registerSessionPart('spareFrame', {
+  // It may hold a text that was sent ahead.
+  onEnd() {
+    spare?.frame.close();
+    spare?.holder.remove();
+    spare = undefined;
+  },
+});
