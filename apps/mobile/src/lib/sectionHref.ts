@@ -5,6 +5,7 @@ const screens: Record<string, Href | undefined> = {
   files: '/files',
   mailboxes: '/mailboxes',
   stats: '/statistics',
+  support: '/support',
   info: '/info',
 };
 

@@ -74,7 +74,7 @@ export const fileRoutes: Routes = async (app, services) => {
   app.get(
     '/files/:id/usage',
     {
-      config,
+      config: { access: 'account' },
       schema: {
         summary: 'The records that use a file',
         params,
@@ -83,7 +83,7 @@ export const fileRoutes: Routes = async (app, services) => {
       },
     },
     async (request) => {
-      const member = memberOf(request);
+      const member = await viewerOf(db.read, accountOf(request), request.params.id);
       const file = await requireFile(db.read, member, request.params.id, 'read', { orInTrash: true });
       return usageOf(db.read, member, file, request.query.page);
     },
@@ -91,7 +91,10 @@ export const fileRoutes: Routes = async (app, services) => {
 
   app.delete(
     '/files/:id',
-    { config: { access: 'account' }, schema: { summary: 'Move a file that nothing uses to the trash', params, response: noContent } },
+    {
+      config: { access: 'account' },
+      schema: { summary: 'Move a file that nothing uses to the trash', params, response: noContent },
+    },
     async (request, reply) => {
       const { id } = request.params;
       await db.write(async (trx) => trashFile(trx, await viewerOf(trx, accountOf(request), id), id));

@@ -4,5 +4,5 @@ import { useProject } from '@/stores/manifest';
 
 export default function HomeRoute() {
   const project = useProject();
-  return project ? <HomeScreen project={project} /> : <Redirect href="/settings" />;
+  return project ? <HomeScreen project={project} /> : <Redirect href="/desk" />;
 }

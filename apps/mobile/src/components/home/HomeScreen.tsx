@@ -11,12 +11,14 @@ import { IconButton } from '@/components/IconButton';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { reloadManifest } from '@/services/manifest';
 import { queryClient } from '@/services/queryClient';
+import { useUnreadTickets } from '@/services/support';
 import { useIsAdmin, useSections } from '@/stores/manifest';
 
 const refresh = () => Promise.all([reloadManifest(), queryClient.invalidateQueries()]);
 
 export function HomeScreen({ project: { name, domain, siteUrl } }: { project: Project }) {
-  const groups = homeGroups(useSections(), { admin: useIsAdmin(), onWeb: Platform.OS === 'web' });
+  const unread = useUnreadTickets();
+  const groups = homeGroups(useSections(), { admin: useIsAdmin(), onWeb: Platform.OS === 'web', unread });
   // The tiles count records, and the screen just left may have added one.
   useFocusEffect(useCallback(() => void reloadManifest(), []));
 

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
+import { CountBadge } from '@/components/Badge';
 import type { HomeTile } from '@/components/home/homeGroups';
 import { IconWell } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -37,16 +38,21 @@ export function TileGroups({ groups }: { groups: { label: string; tiles: HomeTil
   );
 }
 
-function Tile({ label, caption, href, ...look }: HomeTile) {
+function Tile({ label, caption, href, unread = 0, ...look }: HomeTile) {
   const styles = useStyles();
   return (
     <Touchable label={`${label}, ${caption}`} onPress={() => router.navigate(href)} style={styles.tile}>
-      <IconWell name={sectionIcon(look)} />
+      <View>
+        <IconWell name={sectionIcon(look)} />
+        <View style={styles.badge}>
+          <CountBadge count={unread} />
+        </View>
+      </View>
       <View style={styles.words}>
         <Text variant="row" numberOfLines={2}>
           {label}
         </Text>
-        <Text variant="label" weight="400" tone="supporting" numberOfLines={1}>
+        <Text variant="label" weight="400" tone={unread > 0 ? 'accentText' : 'supporting'} numberOfLines={1}>
           {caption}
         </Text>
       </View>
@@ -71,5 +77,6 @@ const useStyles = makeStyles((colors) => ({
     paddingLeft: space.md,
     padding: space.sm,
   },
+  badge: { position: 'absolute', top: -6, right: -6 },
   words: { flex: 1, gap: 2 },
 }));

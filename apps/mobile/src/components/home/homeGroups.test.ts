@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { aSection } from '../../../test/fixtures';
 import { homeGroups, newsSection } from './homeGroups';
 
-const member = { admin: false, onWeb: false };
+const member = { admin: false, onWeb: false, unread: 0 };
 const outline = (groups) => groups.map(({ label, tiles }) => [label, ...tiles.map((tile) => tile.label)]);
 
 test('Groups keep their order, and a type that the app does not know opens as data', () => {
@@ -11,12 +11,14 @@ test('Groups keep their order, and a type that the app does not know opens as da
     aSection({ key: 'news', type: 'content' }),
     aSection({ key: 'rota', type: 'calendar' }),
   ];
-  const groups = homeGroups(sections, member);
+  const groups = homeGroups(sections, { ...member, unread: 2 });
   expect(outline(groups)).toEqual([
     ['Data', 'Rota'],
     ['Content', 'News'],
+    ['Support', 'Help'],
   ]);
   expect(groups[0].tiles[0].href).toBe('/data/rota-id');
+  expect(groups[2].tiles[0]).toMatchObject({ unread: 2, caption: '2 unread' });
 });
 
 test('Administrators get Users everywhere, and Sections on the web panel only', () => {

@@ -10,11 +10,13 @@ export interface HomeTile {
   label: string;
   caption: string;
   href: Href;
+  unread?: number;
 }
 
 interface Viewer {
   admin: boolean;
   onWeb: boolean;
+  unread: number;
 }
 
 const groupLabels = {
@@ -23,6 +25,7 @@ const groupLabels = {
   files: 'Files',
   mailboxes: 'Mailboxes',
   stats: 'Statistics',
+  support: 'Support',
   info: 'Info',
   admin: 'Administration',
 };
@@ -31,6 +34,7 @@ const fixedCaptions: Record<string, string | undefined> = {
   files: 'Photos and PDFs',
   mailboxes: 'On your domain',
   stats: 'Site visits',
+  support: 'Your tickets',
   info: 'Company, licence',
 };
 
@@ -51,17 +55,17 @@ const switches: HomeTile = {
   href: '/sections',
 };
 
-function tileOf(section: ManifestSection): HomeTile {
+function tileOf(section: ManifestSection, unread: number): HomeTile {
   const { id, icon, label, recordCount } = section;
   const type = section.type === 'content' || fixedCaptions[section.type] ? section.type : 'data';
   const count = recordCount === 0 ? 'Empty' : formatCount(recordCount, type === 'content' ? 'item' : 'record');
-  return { id, type, icon, label, caption: fixedCaptions[type] ?? count, href: sectionHref(section) };
+  const tile = { id, type, icon, label, caption: fixedCaptions[type] ?? count, href: sectionHref(section) };
+  return type === 'support' && unread > 0 ? { ...tile, unread, caption: `${unread} unread` } : tile;
 }
 
 /** The groups that hold a tile, in a fixed order. A type that this build does not know goes under Data. */
-export function homeGroups(sections: ManifestSection[], { admin, onWeb }: Viewer) {
-  // The app has no screens for a support section.
-  const tiles = sections.filter(({ type }) => type !== 'support').map(tileOf);
+export function homeGroups(sections: ManifestSection[], { admin, onWeb, unread }: Viewer) {
+  const tiles = sections.map((section) => tileOf(section, unread));
   if (admin) tiles.push(users);
   if (admin && onWeb) tiles.push(switches);
   return Object.entries(groupLabels)

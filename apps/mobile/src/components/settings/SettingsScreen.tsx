@@ -6,16 +6,19 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { confirmSignOut } from '@/components/settings/confirmSignOut';
+import { NotificationSettings } from '@/components/support/NotificationSettings';
 import { Text } from '@/components/Text';
 import { Avatar } from '@/components/users/Avatar';
 import { roleNames } from '@/components/users/words';
-import { useUser } from '@/stores/manifest';
+import { useProject, useUser } from '@/stores/manifest';
 
 export function SettingsScreen() {
   const user = useUser();
+  const project = useProject();
   if (!user) return null;
   return (
-    <ScrollScreen title="Settings" back={false}>
+    // Staff have no tabs, and come here from the desk.
+    <ScrollScreen title="Settings" back={project ? false : '/desk'}>
       <Group label="Account">
         <Card divided>
           <Row
@@ -28,6 +31,7 @@ export function SettingsScreen() {
           <Row variant="plain" icon="key-outline" title="Change password" onPress={() => router.push('/password')} />
         </Card>
       </Group>
+      {project && <NotificationSettings />}
       <Row icon="log-out-outline" title="Sign out" danger onPress={confirmSignOut} />
       <Text variant="caption" centered>
         {Constants.expoConfig?.name} {Constants.expoConfig?.version}

@@ -1,0 +1,11 @@
+import { SupportScreen } from '@/components/support/SupportScreen';
+import { WithSection } from '@/components/WithSection';
+import { useSectionOfType } from '@/stores/manifest';
+
+export default function SupportRoute() {
+  return (
+    <WithSection id={useSectionOfType('support')?.id ?? ''}>
+      {(section) => <SupportScreen section={section} />}
+    </WithSection>
+  );
+}

@@ -1,0 +1,10 @@
+import { NewAnnouncementScreen } from '@/components/desk/NewAnnouncementScreen';
+import { StaffOnly } from '@/components/desk/StaffOnly';
+
+export default function NewAnnouncementRoute() {
+  return (
+    <StaffOnly>
+      <NewAnnouncementScreen />
+    </StaffOnly>
+  );
+}

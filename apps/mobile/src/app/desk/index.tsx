@@ -1,0 +1,10 @@
+import { DeskScreen } from '@/components/desk/DeskScreen';
+import { StaffOnly } from '@/components/desk/StaffOnly';
+
+export default function DeskRoute() {
+  return (
+    <StaffOnly>
+      <DeskScreen />
+    </StaffOnly>
+  );
+}

@@ -1,0 +1,11 @@
+import { NewTicketScreen } from '@/components/support/NewTicketScreen';
+import { WithSection } from '@/components/WithSection';
+import { useSectionOfType } from '@/stores/manifest';
+
+export default function NewTicketRoute() {
+  return (
+    <WithSection id={useSectionOfType('support')?.id ?? ''}>
+      {({ id }) => <NewTicketScreen sectionId={id} />}
+    </WithSection>
+  );
+}

@@ -1,0 +1,106 @@
+import type { Thread, TicketStatus } from '@cms/contract/support';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { BottomBar } from '@/components/BottomBar';
+import { Button } from '@/components/Button';
+import { StatusSheet } from '@/components/desk/StatusSheet';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { MessageCard } from '@/components/support/MessageCard';
+import { ReplyBox } from '@/components/support/ReplyBox';
+import { TicketStatusBadge } from '@/components/support/TicketStatusBadge';
+import { originOf } from '@/components/support/words';
+import { Text } from '@/components/Text';
+import { refreshSupport, setTicketStatus, useThread } from '@/services/support';
+import { useWrite } from '@/services/useWrite';
+import { useProject, useUser } from '@/stores/manifest';
+import { draftKeys, isBlank } from '@/support/draft';
+import { useMessageDraft } from '@/support/drafts';
+import { useReading } from '@/support/useReading';
+import { space } from '@/theme/tokens';
+
+/** Clients and staff share it. */
+export function ThreadScreen({ ticketId }: { ticketId: string }) {
+  const query = useThread(ticketId);
+  const staff = useUser()?.role === 'staff';
+  const back = staff ? '/desk' : '/support';
+  if (query.data) return <Conversation key={ticketId} thread={query.data} staff={staff} back={back} />;
+  return (
+    <Screen title="Ticket" back={back}>
+      <QueryState query={query}>{null}</QueryState>
+    </Screen>
+  );
+}
+
+function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean; back: '/desk' | '/support' }) {
+  const { id, subject, status, messages } = thread;
+  const origin = originOf(thread, useUser());
+  const writable = !useProject()?.licenceExpired;
+  const draft = useMessageDraft(draftKeys.reply(id));
+  const [choosing, setChoosing] = useState(false);
+  const change = useWrite({ send: (next: TicketStatus) => setTicketStatus(id, next) });
+  const newest = messages.at(-1)?.id;
+  useReading({ kind: 'ticket', id }, thread.unread, newest);
+
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const [height, setHeight] = useState(0);
+  useEffect(() => scroller.current?.scrollToEnd({ animated: false }), [newest, height]);
+
+  const footer =
+    status === 'closed' ? (
+      <BottomBar>
+        <Text tone="supporting" style={styles.closed}>
+          {draft && !isBlank(draft) ? 'This ticket is closed. Your unsent reply is kept.' : 'This ticket is closed.'}
+        </Text>
+        <Button variant="soft" label="Reopen" busy={change.busy} onPress={() => change.run('open')} />
+      </BottomBar>
+    ) : (
+      draft && <ReplyBox thread={thread} draft={draft} />
+    );
+
+  return (
+    <ScrollScreen
+      compact
+      title="Ticket"
+      back={back}
+      onRefresh={refreshSupport}
+      scrollRef={scroller}
+      footer={writable && footer}
+      pinned={
+        <View style={styles.status}>
+          <TicketStatusBadge status={status} staff={staff} />
+          {staff && <Button variant="text" label="Set status" busy={change.busy} onPress={() => setChoosing(true)} />}
+          {!staff && writable && status !== 'closed' && (
+            <Button variant="text" label="Close ticket" busy={change.busy} onPress={() => change.run('closed')} />
+          )}
+        </View>
+      }
+    >
+      <View style={styles.subject}>
+        <Text variant="heading" role="heading" aria-level={2} selectable>
+          {subject}
+        </Text>
+        {origin ? <Text variant="note">{origin}</Text> : null}
+      </View>
+      {/* A screen that is covered by another measures zero on the web. */}
+      <View
+        style={styles.messages}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      >
+        {messages.map((message) => (
+          <MessageCard key={message.id} message={message} />
+        ))}
+      </View>
+      <StatusSheet open={choosing} onClose={() => setChoosing(false)} value={status} onChange={change.run} />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { minHeight: 44, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  subject: { gap: space.xs },
+  messages: { gap: space.lg },
+  closed: { flex: 1 },
+});
