@@ -35,6 +35,7 @@ export default defineConfig([
     '**/.expo',
     '.cache',
     '**/*.generated.*',
+    '**/*.generated.*/**',
     '**/expo-env.d.ts',
     'apps/mobile/{ios,android}',
     'test-results',

@@ -1,8 +1,5 @@
-import { createRequire } from 'node:module';
-import { readFileSync } from 'node:fs';
+import { violations } from './support/axe.ts';
 import { expect, test } from './support/demo.ts';
-
-const axe = readFileSync(createRequire(import.meta.url).resolve('axe-core'), 'utf8');
 
 test("the demo's site loads every photo, fits a small phone and has no accessibility faults", async ({
   page,
@@ -18,8 +15,7 @@ test("the demo's site loads every photo, fits a small phone and has no accessibi
       Promise.all([...document.images].map((image) => Object.assign(image, { loading: 'eager' }).decode())),
     );
     expect(await page.evaluate(() => document.documentElement.scrollWidth), path).toBe(320);
-    await page.evaluate(axe);
-    expect(await page.evaluate('axe.run().then(({ violations }) => violations.map(({ id }) => id))'), path).toEqual([]);
+    expect(await violations(page), path).toEqual([]);
   }
   expect(errors).toEqual([]);
 });

@@ -3,6 +3,7 @@ import { buildPanel } from './build-panel.ts';
 import { buildEditor } from './build-editor.ts';
 import { buildServer } from './build-server.ts';
 import { expo, expoEnvironment, MOBILE, run } from './commands.ts';
+import { copyPdfViewer } from './pdf-viewer.ts';
 
 async function build() {
   await buildServer();
@@ -28,6 +29,7 @@ export const tasks: Record<string, (args: string[]) => unknown> = {
 
   async dev() {
     await buildEditor({ watch: true });
+    await copyPdfViewer();
     const { concurrently } = await import('concurrently');
     const apiUrl = process.env.CMS_PUBLIC_URL ?? `http://127.0.0.1:${process.env.PORT ?? 4000}`;
     const { result } = concurrently(

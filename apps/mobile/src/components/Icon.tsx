@@ -1,14 +1,14 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
+import { glyphs, ICON_FONT } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 import { radius } from '@/theme/tokens';
 import { makeStyles, usePalette } from '@/theme/usePalette';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;
 
 /** For names that come from the server. */
 export function isIconName(name: string | undefined): name is IconName {
-  return name !== undefined && typeof Reflect.get(Ionicons.glyphMap, name) === 'number';
+  return name !== undefined && typeof Reflect.get(glyphs, name) === 'number';
 }
 
 interface IconProps {
@@ -19,10 +19,13 @@ interface IconProps {
 
 /** Always decoration: the control or text beside it carries the name. */
 export function Icon({ name, size = 20, tone = 'supporting' }: IconProps) {
+  const styles = useStyles();
   const colors = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={colors[tone]} style={{ lineHeight: size }} />
+      <Text allowFontScaling={false} style={[styles.glyph, { fontSize: size, lineHeight: size, color: colors[tone] }]}>
+        {String.fromCodePoint(glyphs[name])}
+      </Text>
     </View>
   );
 }
@@ -38,6 +41,7 @@ export function IconWell({ name, size = 36, tone = 'accent', round }: IconProps 
 }
 
 const useStyles = makeStyles((colors) => ({
+  glyph: { fontFamily: ICON_FONT, fontWeight: 'normal', fontStyle: 'normal', userSelect: 'none' },
   well: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.sm, backgroundColor: colors.inset },
   round: { borderRadius: radius.full },
 }));

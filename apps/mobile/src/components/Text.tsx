@@ -1,5 +1,5 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextStyle, type TextProps as NativeTextProps } from 'react-native';
 import { fontFor } from '@/theme/fonts';
 import type { Tone } from '@/theme/palette';
 import { typeScale, type TextVariant, type Weight } from '@/theme/typography';
@@ -25,6 +25,16 @@ const wordsIn = (children: ReactNode) =>
     .filter((child) => typeof child === 'string')
     .join('');
 
+const looks = new Map<string, TextStyle>();
+
+/** On the web a sheet's style is a ready class, while a plain object is compiled and written anew for each element. */
+function sharedStyle(look: TextStyle): TextStyle {
+  const key = Object.values(look).join();
+  const style = looks.get(key) ?? StyleSheet.create({ look }).look;
+  looks.set(key, style);
+  return style;
+}
+
 export function Text({ variant = 'body', tone, weight, centered, style, ...props }: TextProps) {
   const colors = usePalette();
   const type = typeScale[variant];
@@ -33,8 +43,12 @@ export function Text({ variant = 'body', tone, weight, centered, style, ...props
       maxFontSizeMultiplier={type.maxScale}
       {...props}
       style={[
-        { fontSize: type.size, lineHeight: type.line, color: colors[tone ?? usualTone[variant] ?? 'text'] },
-        fontFor(wordsIn(props.children), weight ?? type.weight, type.mono),
+        sharedStyle({
+          fontSize: type.size,
+          lineHeight: type.line,
+          color: colors[tone ?? usualTone[variant] ?? 'text'],
+          ...fontFor(wordsIn(props.children), weight ?? type.weight, type.mono),
+        }),
         type.size >= typeScale.heading.size && styles.tight,
         variant === 'overline' && styles.capitals,
         centered && styles.centered,

@@ -31,6 +31,12 @@ export function useScreenScroll(onRefresh: (() => unknown) | undefined) {
   return {
     scrollY,
     refreshControl,
-    scrollerProps: { onScroll, scrollEventThrottle: 16, keyboardShouldPersistTaps: 'handled' as const },
+    scrollerProps: {
+      onScroll,
+      scrollEventThrottle: 16,
+      keyboardShouldPersistTaps: 'handled' as const,
+      // Content with nothing to press can be scrolled by keyboard only if the scroller itself takes the focus.
+      ...(Platform.OS === 'web' && ({ role: 'region', 'aria-label': 'Screen content', tabIndex: 0 } as const)),
+    },
   };
 }

@@ -3,7 +3,7 @@ import { preloadEditorPage } from '@/editor/pageSource';
 import { isOnline, onReconnect } from '@/stores/connection';
 import { queryClient } from '@/services/queryClient';
 
-const FIRST_WAIT_MS = 2500;
+const FIRST_WAIT_MS = 1000;
 const BUSY_WAIT_MS = 300;
 
 // What a connection lost in the middle of work is most likely to need.

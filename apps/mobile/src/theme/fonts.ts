@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
-import { fontFiles } from '@/theme/fontFiles';
+import { fontFiles, iconFile } from '@/theme/fontFiles';
+import { ICON_FONT } from '@/theme/icons';
 import { needsSystemFont, type Weight } from '@/theme/typography';
 
 const sources = {
-  ...Ionicons.font,
+  [ICON_FONT]: iconFile,
   ...Object.fromEntries(fontFiles.map(({ family, weight, source }) => [`${family}-${weight}`, source])),
 };
 

@@ -1,10 +1,21 @@
 import type { TextStyle } from 'react-native';
-import { fontFiles } from '@/theme/fontFiles';
+import { glyphs, ICON_FONT } from '@/theme/icons';
 import type { Weight } from '@/theme/typography';
 
-// On the web a font's module is its address. The browser fetches a weight when text first uses it.
-for (const { family, weight, source } of fontFiles) {
-  document.fonts.add(new FontFace(family, `url("${source}")`, { weight, display: 'swap' }));
+// The built page declares the fonts, cut by script. Metro's development page does not, so there the whole files serve.
+if (__DEV__) {
+  void import('@/theme/fontFiles').then(({ fontFiles, iconFile }) => {
+    for (const { family, weight, source } of [...fontFiles, { family: ICON_FONT, weight: '400', source: iconFile }])
+      document.fonts.add(new FontFace(family, `url("${source}")`, { weight, display: 'swap' }));
+  });
+}
+
+/** Fetches what every screen draws with while the app is still starting. */
+export function requestFonts(): void {
+  void Promise.allSettled([
+    document.fonts.load('1em Inter', 'a'),
+    document.fonts.load(`1em ${ICON_FONT}`, String.fromCodePoint(glyphs.home)),
+  ]);
 }
 
 /** The first paint never waits: text shows in the system's font until ours arrives. */

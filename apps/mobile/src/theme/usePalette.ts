@@ -9,10 +9,11 @@ export function usePalette(): Palette {
   return palettes[useScheme()];
 }
 
-/** Builds a style sheet for each palette once, and gives the hook that picks the current one. */
+/** Gives the hook for the current palette's style sheet, which is built once, when it is first needed. */
 export function makeStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(build: (colors: Palette) => Sheet) {
-  const sheets = { dark: StyleSheet.create(build(palettes.dark)), light: StyleSheet.create(build(palettes.light)) };
+  const sheets: Partial<Record<Scheme, Sheet>> = {};
+  const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(build(palettes[scheme])));
   return function useStyles(): Sheet {
-    return sheets[useScheme()];
+    return sheetFor(useScheme());
   };
 }

@@ -7,6 +7,10 @@ import { panelDir } from './assets.ts';
 
 const route = { config: { access: 'public' }, schema: { hide: true } } as const;
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
+/** The PDF viewer's files, in a folder that is named after their version. */
+const PDF_VIEWER = /^pdfjs\.generated\.[\d.]+\//;
+// A worker takes its policy from its own script's answer, so only the viewer's may compile WebAssembly.
+const PDF_WORKER_POLICY = "default-src 'none'; script-src 'self' 'wasm-unsafe-eval'; connect-src 'self'";
 
 /** The app's web build. Any address that is not a file is one of its screens. */
 export const panelRoutes: Routes = async (app) => {
@@ -29,8 +33,11 @@ export const panelRoutes: Routes = async (app) => {
   app.get('/app', route, (_, reply) => sendScreen(reply));
   app.get<{ Params: { '*': string } }>('/app/*', route, ({ params: { '*': path } }, reply) => {
     if (['', '.html'].includes(extname(path))) return sendScreen(reply);
+    const ofViewer = PDF_VIEWER.test(path);
+    if (ofViewer) reply.header('content-security-policy', PDF_WORKER_POLICY);
+    const neverChanges = ofViewer || HASHED_NAME.test(path);
     return reply
-      .header('cache-control', HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache')
+      .header('cache-control', neverChanges ? 'public, max-age=31536000, immutable' : 'no-cache')
       .sendFile(path);
   });
 };

@@ -1,7 +1,7 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider, useIsFocused } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import { Entrance } from '@/components/shell/Entrance';
 import { ScreenBoundary } from '@/components/shell/Failure';
 import { Providers } from '@/components/shell/Providers';
@@ -28,7 +28,11 @@ function useAdmittedUserId(): string | undefined {
 // and no route can be left unguarded by mistake.
 function Guarded({ children }: { children: ReactNode }) {
   const userId = useAdmittedUserId();
-  return userId ? <ScreenBoundary key={userId}>{children}</ScreenBoundary> : null;
+  // A link puts Home behind its screen. On the web nothing shows it until Back, so drawing it can wait until then.
+  const focused = useIsFocused();
+  const [wanted, setWanted] = useState(Platform.OS !== 'web');
+  if (focused && !wanted) setWanted(true);
+  return userId && wanted ? <ScreenBoundary key={userId}>{children}</ScreenBoundary> : null;
 }
 
 const guard = ({ children }: { children: ReactNode }) => <Guarded>{children}</Guarded>;

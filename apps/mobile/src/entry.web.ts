@@ -1,0 +1,13 @@
+import '@expo/metro-runtime';
+import '@/lib/withoutEval';
+// These routes travel with the first script, so that Home and the news list wait for no other. The rest load lazily.
+import '@/app/_layout';
+import '@/app/(tabs)/_layout';
+import '@/app/(tabs)/index';
+import '@/app/content/[sectionId]/index';
+import { loadSharedCodeOnDemand } from '@/lib/sharedCode.web';
+import { requestFonts } from '@/theme/fonts.web';
+import 'expo-router/entry';
+
+loadSharedCodeOnDemand();
+requestFonts();
