@@ -33,6 +33,7 @@ test('Acceptance check 1: a new account signs in, sees its tiles, and each data 
 
   await page.goto(`${cms.url}/app`);
   await signInWith(page, account);
+  await button(page, 'Not now').click();
 
   for (const tile of ['News', 'Files', 'Statistics', 'Info']) await expect(entry(page, tile)).toBeVisible();
   for (const section of ['Bookings', 'Customers']) {

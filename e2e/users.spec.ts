@@ -31,6 +31,7 @@ test('An invited member chooses a password from the link and signs in to their s
   await button(phone, 'Save password').click();
   await phone.getByRole('link', { name: 'Open the web panel' }).click();
   await signInWith(phone, { email: 'zoe@example.com', password: 'lake and mountains' });
+  await button(phone, 'Not now').click();
   await expect(button(phone, /^Bookings/)).toBeVisible();
   await expect(button(phone, 'Write news')).toHaveCount(0);
 

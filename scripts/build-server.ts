@@ -14,7 +14,9 @@ const ASSETS = [
     (cut) => `@expo-google-fonts/inter/${cut}/Inter_${cut}.ttf`,
   ),
   FONT,
-].map((path) => `node_modules/${path}`);
+]
+  .map((path) => `node_modules/${path}`)
+  .concat('docs/manual.md');
 
 // Bundled CommonJS libraries still call require for Node's own modules.
 const REQUIRE =

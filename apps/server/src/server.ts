@@ -3,6 +3,7 @@ import Fastify, { LogController, type FastifyRequest } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import { activityRoutes } from './activity/routes.ts';
+import { assistantRoutes } from './assistant/routes.ts';
 import { guardRoutes } from './auth/door.ts';
 import { authRoutes } from './auth/routes.ts';
 import { deliveryRoutes } from './delivery/routes.ts';
@@ -36,6 +37,7 @@ const subjects = [
   statsRoutes,
   mailboxRoutes,
   supportRoutes,
+  assistantRoutes,
 ];
 
 // Routes that need otherwise set their own.

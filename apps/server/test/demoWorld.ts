@@ -1,10 +1,11 @@
 import { seedDemo } from '../src/demo/seed.ts';
 import { loadSections } from '../src/projects/sections.ts';
 
-/** Seeds the real demo and describes it as `seedWorld` does. */
+/** Seeds the real demo and describes it as `seedWorld` does. Consent is answered, so a first sign-in lands on Home. */
 export async function demoWorld(services, siteUrl: string) {
   const { db } = services;
   const accounts = await seedDemo(services, { siteUrl });
+  await db.write((trx) => trx.updateTable('users').set({ aiConsent: 'refused' }).execute());
 
   const rows = await db.read.selectFrom('users').select(['id', 'email']).execute();
   const users = accounts.map(({ role, email, password }) => [

@@ -21,6 +21,7 @@ async function furnish(cms) {
   const ticket = (await cms.as('editor').post('/tickets', { subject: 'A', text: 'B' })).body.id;
   const announcement = (await cms.as('staff').post('/announcements', { title: 'A', body: 'B' })).body.id;
   for (const role of Object.keys(cms.users)) await cms.as(role).post('/devices', DEVICE);
+  await cms.db.write((trx) => trx.updateTable('users').set({ aiConsent: 'granted' }).execute());
   const form = new FormData();
   form.append('file', new Blob([bytes]), 'c.jpg');
   const ids = {
@@ -107,6 +108,11 @@ const ROWS: Record<string, [allowed: string, body?: (things) => unknown]> = {
   'POST /devices': [own(`staff ${READ}`), () => DEVICE],
   'DELETE /devices/:id': [own(`staff ${READ}`)],
   'GET /devices/:id/events': [own(`staff ${READ}`)],
+  'PUT /consent': [own(READ), () => ({ aiConsent: 'refused' })],
+  'GET /manual': [own(READ)],
+  'GET /assistant/messages': [own(READ)],
+  'POST /assistant/messages': [own(READ), () => ({ text: 'A' })],
+  'GET /tickets/:id/suggestion': ['staff'],
 };
 
 const OPEN_TO_ALL = /^\/($|app\b|public\/|health$|openapi\.json$|auth\/(authorize|fonts|token|revoke|set-password))/;
@@ -126,7 +132,11 @@ test.for(Object.keys(ROWS))('%s lets in the right roles, and logs nothing for th
     const id = route === 'POST /records/:id' ? randomUUID() : things.ids[pattern.split('/')[1]];
     return client.call(
       method,
-      pattern.replace('/events', '/events?follow=false').replace(':id', id).replace(':version', '1').replace(':target', 'a@example.com'),
+      pattern
+        .replace('/events', '/events?follow=false')
+        .replace(':id', id)
+        .replace(':version', '1')
+        .replace(':target', 'a@example.com'),
       body?.(things),
     );
   };
@@ -135,7 +145,9 @@ test.for(Object.keys(ROWS))('%s lets in the right roles, and logs nothing for th
   const before = await logged();
   expect((await call(cms.visitor)).status).toBe(401);
   for (const role of Object.keys(cms.users).filter((each) => !allowed.split(' ').includes(each))) {
-    expect(role === 'other-admin' && allowed !== 'staff' ? [404] : [403, 404], role).toContain((await call(cms.as(role))).status);
+    expect(role === 'other-admin' && allowed !== 'staff' ? [404] : [403, 404], role).toContain(
+      (await call(cms.as(role))).status,
+    );
   }
   expect(await logged()).toBe(before);
 

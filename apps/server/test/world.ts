@@ -127,12 +127,14 @@ export async function seedWorld(db, siteUrl = 'https://demo.example') {
     const users = {} as Record<Role, { id: string; email: string; password: string }>;
     for (const role of roles) {
       const user = { id: randomUUID(), email: `${role}@example.com` };
+      // Consent is answered, so that a first sign-in lands on Home.
       await trx
         .insertInto('users')
         .values({
           ...user,
           ...rows[role],
           status: 'active',
+          aiConsent: 'refused',
           passwordHash,
           createdAt: timestamp(),
         })

@@ -5,6 +5,7 @@ import { AuthRequest } from 'expo-auth-session';
 import { serverUrl } from '@/services/address';
 import { anonymous } from '@/services/http';
 import { isUnreachable, problemOf, UNREACHABLE } from '@/services/problem';
+import { useArrival } from '@/stores/arrival';
 import { useSession } from '@/stores/session';
 import { credentialsFrom, writeCredentials } from './credentials';
 import { startSession } from './start';
@@ -49,6 +50,10 @@ export async function finishSignIn(pending: PendingSignIn, answer: Record<string
   const headers = { Authorization: `Bearer ${tokens.access_token}` };
   const { data: manifest } = await anonymous.get<Manifest>('/manifest', { headers });
   await writeCredentials(credentialsFrom(manifest.user.id, tokens));
+  // Staff have no project, and under an expired licence consent could not be given.
+  useArrival.setState({
+    askConsent: manifest.project?.licenceExpired === false && manifest.user.aiConsent === 'unset',
+  });
   await startSession(manifest.user.id, manifest);
 }
 

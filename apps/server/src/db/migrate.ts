@@ -9,6 +9,7 @@ import { createUsers } from './migrations/0006-users.ts';
 import { createStats } from './migrations/0007-stats.ts';
 import { createMailboxes } from './migrations/0008-mailboxes.ts';
 import { createSupport } from './migrations/0009-support.ts';
+import { createAssistant } from './migrations/0010-assistant.ts';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -21,6 +22,7 @@ export const migrations = {
   '0007-stats': createStats,
   '0008-mailboxes': createMailboxes,
   '0009-support': createSupport,
+  '0010-assistant': createAssistant,
 };
 
 /** The migrations that have run. It refuses a database from a newer release. */

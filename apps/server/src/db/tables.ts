@@ -7,6 +7,7 @@ import type { UsersTables } from './migrations/0006-users.ts';
 import type { StatsTables } from './migrations/0007-stats.ts';
 import type { MailboxesTables } from './migrations/0008-mailboxes.ts';
 import type { SupportTables } from './migrations/0009-support.ts';
+import type { AssistantTables } from './migrations/0010-assistant.ts';
 
 export interface Tables
   extends
@@ -18,6 +19,7 @@ export interface Tables
     UsersTables,
     StatsTables,
     MailboxesTables,
-    SupportTables {
+    SupportTables,
+    AssistantTables {
   migrations: { name: string; at: string };
 }

@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
+import { AssistantSettings } from '@/components/assistant/AssistantSettings';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Group } from '@/components/Group';
@@ -32,6 +33,7 @@ export function SettingsScreen() {
         </Card>
       </Group>
       {project && <NotificationSettings />}
+      {user.role !== 'staff' && <AssistantSettings />}
       <Row icon="log-out-outline" title="Sign out" danger onPress={confirmSignOut} />
       <Text variant="caption" centered>
         {Constants.expoConfig?.name} {Constants.expoConfig?.version}

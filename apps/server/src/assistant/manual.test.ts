@@ -1,0 +1,82 @@
+import { NOT_IN_MANUAL, plainText } from '@cms/contract/assistant';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { labelledQuestions, score } from '../../test/questions/score.ts';
+import { openManual } from './openManual.ts';
+import { readPassages } from './passages.ts';
+
+const manual = await openManual('');
+const outline = (markdown: string) =>
+  readPassages(markdown, 'Ours').map(({ chapter, title, blocks }) => [chapter, title, plainText(blocks)]);
+
+test.for([
+  ['how do I schedule an article', 'Schedule an article'],
+  ['SCHEDULING ARTICLES', 'Schedule an article'],
+  ['shcedule a blog psot', 'Schedule an article'],
+  ['rötate a phóto', 'Crop or rotate a picture'],
+  ['I can’t sign in', 'If you cannot sign in'],
+  ['We had a lovely wedding here on Saturday. How do I add pictures to the gallery?', 'Add pictures to a gallery'],
+])('"%s" finds "%s"', ([question, title]) => expect(manual.answer(question).sources[0]).toBe(title));
+
+test.for([
+  'How do I schedule a dentist appointment?',
+  'Who can bread?',
+  'My dishwasher is broken. How do I fix it?',
+  'constructor __proto__ toString',
+  '???',
+])('"%s" is not in the manual', (question) =>
+  expect(manual.answer(question)).toMatchObject({ text: NOT_IN_MANUAL, sources: [] }),
+);
+
+test('every passage is found by its own title', () => {
+  for (const { title } of manual.passages) expect(manual.answer(title).sources[0]).toBe(title);
+});
+
+test('whatever is asked, the answer quotes the passages that it names, or is the refusal', () => {
+  const word = fc.oneof(
+    fc.string({ unit: 'grapheme' }),
+    fc.constantFrom('add', 'picture', 'delete', 'ticket', 'e-mail'),
+  );
+  fc.assert(
+    fc.property(fc.array(word, { maxLength: 4 }), (words) => {
+      const { text, sources } = manual.answer(words.join(' '));
+      if (sources.length === 0) expect(text).toBe(NOT_IN_MANUAL);
+      for (const source of sources)
+        expect(text).toContain(plainText(manual.passages.find(({ title }) => title === source).blocks));
+    }),
+    { seed: 1, numRuns: 200 },
+  );
+});
+
+test('the tuning questions are answered and refused as before, and every label is a passage', async () => {
+  const { rightAnswers, answerable, rightRefusals, uncovered, misses } = await score('tuning');
+  expect(rightAnswers / answerable, misses.join('\n')).toBeGreaterThan(0.9);
+  expect(rightRefusals / uncovered, misses.join('\n')).toBeGreaterThan(0.9);
+  const labels = [...labelledQuestions('tuning'), ...labelledQuestions('held-out')].flatMap(({ titles }) => titles);
+  expect(labels.filter((label) => !manual.passages.some(({ title }) => title === label))).toEqual([]);
+});
+
+test('Markdown is cut at its headings, and read as the words that it shows', () => {
+  const markdown = `Call us first.\n# Hotel\n## Prices\n<!-- rates -->\nTap <Save> &amp; **go**\non, see [this](https://a.example).
+\n3. One\n   - Inner\n4. \`Two\`\n\n| Room | Price |\n|-|-|\n| Single | 5 < 6 |\n# Spa\n## prices\n> Ask.\n## Empty`;
+  expect(outline(markdown)).toEqual([
+    ['Ours', 'Ours', 'Call us first.'],
+    [
+      'Hotel',
+      'Prices',
+      'Tap <Save> & go on, see this (https://a.example).\n\n3. One\n• Inner\n4. Two\n\nRoom · Price\n\nSingle · 5 < 6',
+    ],
+    ['Spa', 'prices (2)', 'Ask.'],
+  ]);
+});
+
+test('a long text with no headings is answered in parts', () => {
+  const parts = outline(`${'word '.repeat(300)}\n\n`.repeat(3));
+  expect(parts.map(([, title]) => title)).toEqual(['Ours', 'Ours (2)', 'Ours (3)']);
+});
+
+test("a provider's passage replaces the default one of its title, and is found as that was", async () => {
+  const own = await openManual('## create a MAILBOX\nRing us, and we make it for you.');
+  expect(own.passages).toHaveLength(manual.passages.length);
+  expect(own.answer('new e-mail address').text).toBe('Ring us, and we make it for you.');
+});

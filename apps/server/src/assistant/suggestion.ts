@@ -1,0 +1,23 @@
+import type { Answer } from '@cms/contract/assistant';
+import type { Queries } from '../db/db.ts';
+import { requireTicket, type Caller } from '../support/sight.ts';
+import { requireConsent } from './consent.ts';
+import { manualOf } from './manuals.ts';
+
+/** For staff to check and send. Only the author's own words are read, since a colleague who replied may have refused. */
+export async function suggestReply(queries: Queries, staff: Caller, ticketId: string): Promise<Answer> {
+  const { createdBy, projectId, subject } = await requireTicket(queries, staff, ticketId);
+  await requireConsent(queries, createdBy, "The ticket's author has not consented to AI assistants");
+  const [latest, earlier] = await queries
+    .selectFrom('ticketMessages')
+    .select('text')
+    .where('ticketId', '=', ticketId)
+    .where('authorId', '=', createdBy)
+    .orderBy('seq', 'desc')
+    .limit(2)
+    .execute();
+  const manual = await manualOf(queries, projectId);
+  const answer = manual.answer(latest?.text ?? '');
+  // The subject sums up the first message only.
+  return answer.sources.length > 0 || earlier ? answer : manual.answer(subject);
+}
