@@ -2,6 +2,7 @@ import { chmod, cp, readFile, rm } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { FONT } from '@cms/site';
 import { build } from 'esbuild';
+import { SHEET_FONTS } from '../apps/server/src/sheets/fontFiles.ts';
 import { filesUnder, unlessFresh } from './fresh.ts';
 
 const SERVER = 'apps/server/src';
@@ -10,9 +11,7 @@ const OUT = 'dist/server';
 /** What the server reads through `assetPath`. */
 const ASSETS = [
   ...[400, 600].map((weight) => `@fontsource/inter/files/inter-latin-${weight}-normal.woff2`),
-  ...['400Regular', '400Regular_Italic', '700Bold', '700Bold_Italic'].map(
-    (cut) => `@expo-google-fonts/inter/${cut}/Inter_${cut}.ttf`,
-  ),
+  ...SHEET_FONTS,
   FONT,
 ]
   .map((path) => `node_modules/${path}`)

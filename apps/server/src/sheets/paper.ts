@@ -1,8 +1,9 @@
+import type { FallbackFor } from './fonts.ts';
+
 export const ink = { text: '#14181f', muted: '#596273', accent: '#2453cc', rule: '#d5dae3' };
 export const TEXT_SIZE = 10.5;
 export const MARGIN = 56;
 
-export type Face = 'regular' | 'italic' | 'bold' | 'boldItalic';
 /** PDFKit embeds a photo that comes as a data address once, however often it is drawn. */
 export type Photos = Map<string, { address: string; width: number; height: number }>;
 
@@ -10,30 +11,17 @@ export type Photos = Map<string, { address: string; width: number; height: numbe
 export interface Paper {
   document: PDFKit.PDFDocument;
   photos: Photos;
+  fallbackFor: FallbackFor;
   left: number;
 }
 
 const TALLEST_PHOTO = 320;
-// The font has none of these, and would draw a box for each.
-const EMOJI = /\p{Emoji_Presentation}|\p{Emoji_Modifier}|\u200d|\ufe0f/gu;
-
-export const printable = (text: string) => text.replace(EMOJI, '').replaceAll('\t', ' ');
 
 export const widthOf = ({ document, left }: Paper) => document.page.width - MARGIN - left;
 
 /** Starts a page unless this much room is left. */
 export function makeRoom({ document }: Paper, height: number): void {
   if (document.y + height > document.page.maxY()) document.addPage();
-}
-
-export function write(
-  paper: Paper,
-  text: string,
-  { face = 'regular' as Face, size = TEXT_SIZE, colour = ink.text } = {},
-) {
-  const { document, left } = paper;
-  document.font(face).fontSize(size).fillColor(colour);
-  document.text(printable(text), left, document.y, { width: widthOf(paper), lineGap: 3 });
 }
 
 export function drawRule(paper: Paper): void {

@@ -19,13 +19,8 @@ import type * as sheetTasks from './sheet.worker.ts';
 
 const PATIENCE_MS = 60_000;
 
-const inter = (style: string) => assetPath(`node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`);
-const fonts = {
-  regular: inter('400Regular'),
-  italic: inter('400Regular_Italic'),
-  bold: inter('700Bold'),
-  boldItalic: inter('700Bold_Italic'),
-};
+/** Rises when the same record would be drawn differently, so that an earlier sheet is not answered. */
+const LAYOUT = 2;
 
 const printer = createWorkerPool<typeof sheetTasks>(new URL('./sheet.worker.ts', import.meta.url), { threads: 1 });
 const oneAtATime = pLimit(1);
@@ -43,7 +38,8 @@ async function draw(services: Services, outline: Outline, files: FileRow[]): Pro
       height: file.height,
     });
   }
-  return Buffer.from(await printer.run('drawSheet', { outline, photos, fonts }, AbortSignal.timeout(PATIENCE_MS)));
+  const input = { outline, photos, packagesFolder: assetPath('node_modules') };
+  return Buffer.from(await printer.run('drawSheet', input, AbortSignal.timeout(PATIENCE_MS)));
 }
 
 /** A PDF of a record that the member may read. While it would come out the same, the earlier one is answered. */
@@ -63,7 +59,7 @@ export async function makeSheet(services: Services, member: Member, recordId: st
   const outline = outlineOf(record.values, { project: member.project, section, fileNames });
   const photoKeys = files.filter(({ kind }) => kind === 'photo').map((file) => file.storageKey);
   const digest = createHash('sha256')
-    .update(JSON.stringify([record.id, outline, photoKeys]))
+    .update(JSON.stringify([LAYOUT, record.id, outline, photoKeys]))
     .digest('base64url');
   const findEarlier = (queries: Queries) =>
     describedFiles(queries, timestamp())

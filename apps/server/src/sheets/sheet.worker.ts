@@ -1,10 +1,12 @@
 import { buffer } from 'node:stream/consumers';
 import { readHtml } from '@cms/contract/html/read';
 import PDFDocument from 'pdfkit';
+import { interFile } from './fontFiles.ts';
+import { registerFonts } from './fonts.ts';
 import type { Entry, Outline } from './outline.ts';
-import { drawPhoto, drawRule, ink, makeRoom, MARGIN, photoSize, write } from './paper.ts';
-import type { Face, Paper, Photos } from './paper.ts';
+import { drawPhoto, drawRule, ink, makeRoom, MARGIN, photoSize, type Paper, type Photos } from './paper.ts';
 import { drawBlocks } from './richText.ts';
+import { write } from './text.ts';
 
 function drawEntry(paper: Paper, entry: Entry): void {
   if (entry.label) {
@@ -27,23 +29,24 @@ function numberPages(document: PDFKit.PDFDocument): void {
   }
 }
 
-export function drawSheet(input: {
+export async function drawSheet(input: {
   outline: Outline;
   photos: Photos;
-  fonts: Record<Face, string>;
+  packagesFolder: string;
 }): Promise<Uint8Array> {
-  const { outline, photos, fonts } = input;
+  const { outline, photos, packagesFolder } = input;
   const document = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
-    font: fonts.regular,
+    font: `${packagesFolder}/${interFile('regular')}`,
     bufferPages: true,
     displayTitle: true,
     info: { Title: outline.title },
   });
-  for (const [face, path] of Object.entries(fonts)) document.registerFont(face, path);
+  // A stored body holds its letters as they are, with no entities but those of ASCII and the no-break space.
+  const fallbackFor = await registerFonts(document, packagesFolder, JSON.stringify(outline));
 
-  const paper = { document, photos, left: MARGIN };
+  const paper = { document, photos, fallbackFor, left: MARGIN };
   write(paper, outline.heading, { face: 'bold', size: 9, colour: ink.accent });
   write(paper, outline.title, { face: 'bold', size: 22 });
   drawRule(paper);

@@ -1,3 +1,4 @@
+import { inflateSync } from 'node:zlib';
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { expect } from 'vitest';
 import { photo } from '../../test/fileFixtures.ts';
@@ -31,4 +32,28 @@ test("an item's sheet has its photos, its font and all of a long body", async ({
   const sheet = await sheetOf(cms, (await cms.create('news', { title: 'Long', coverFileId: cover.id, body })).id);
   expect(sheet.text).toMatch(/Listed[^]*Finis/);
   expect(['/DCTDecode', '/FontFile2'].map((mark) => sheet.bytes.includes(mark))).toEqual([true, true]);
+});
+
+test('names in Chinese, Japanese, Korean, Arabic, Hebrew, Thai and Hindi are drawn in their own letters', async ({
+  cms,
+}) => {
+  const names = [
+    '王小明',
+    '陳美麗',
+    'やまだ 髙橋',
+    '김민준',
+    'محمد عبد الله',
+    'דָּוִד כהן',
+    'สมชาย น้ำใจ',
+    'श्रीमती प्रियंका शर्मा',
+  ];
+  const cells = names.map((name) => `<tr><th>${name}</th></tr>`).join('');
+  const body = `<p><em>${names.join(', ')}</em></p><table>${cells}</table>`;
+  const { bytes, text } = await sheetOf(cms, (await cms.create('news', { title: names.join(' '), body })).id);
+  expect(text).toMatch(/王小明[^]*陳美麗[^]*やまだ[^]*髙橋[^]*김민준[^]*สมชาย/);
+  // Glyph 0 is the box.
+  const drawing = [...bytes.toString('latin1').matchAll(/stream\n(x[^]*?)\nendstream/g)]
+    .map(([, packed]) => inflateSync(Buffer.from(packed, 'latin1')).toString('latin1'))
+    .find((content) => content.includes('] TJ'))!;
+  expect(drawing).not.toMatch(/<([\da-f]{4})*0000([\da-f]{4})*>/);
 });
