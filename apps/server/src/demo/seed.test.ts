@@ -72,6 +72,8 @@ test('a seeding that is interrupted again and again ends with everything once', 
   });
   expect(interruptions).toBeGreaterThan(1);
   expect(await totalOf(resumed, 'admin', '/files')).toBe(11);
+  expect(await totalOf(resumed, 'staff', '/tickets')).toBe(2);
+  expect(await totalOf(resumed, 'reader', '/announcements')).toBe(1);
   expect(await totalOf(resumed, 'admin', `/sections/${resumed.sections.news}/records`)).toBe(7);
 });
 

@@ -21,6 +21,12 @@ async function backedUp() {
       values: { title, state: 'published', coverFileId: cover.id },
     });
   await publish('Crème brûlée');
+  const staff = world.as(server, 'staff');
+  const ticket = (await editor.post('/tickets', { subject: 'The map', text: 'It is gone' })).body;
+  const announcement = (await staff.post('/announcements', { title: 'Maintenance', body: 'On Sunday' })).body;
+  await staff.post(`/tickets/${ticket.id}/messages`, { text: 'It is back' });
+  await editor.put(`/announcements/${announcement.id}/read`);
+  await editor.post('/devices', { pushToken: 'phone', platform: 'ios' });
   return { env, world, server, editor, cover, publish, file: join(await scratchFolder(), 'cms.tar.gz') };
 }
 
@@ -49,6 +55,7 @@ test('a restored backup holds the same rows and media, and can be backed up and 
   const restored = world.as(await serve(source), 'editor');
   expect((await restored.get(`/public/demo/media/${cover.id}`)).bytes.equals(bytes)).toBe(true);
   expect((await restored.get(`/sections/${world.sections.news}/records?q=creme`)).body.total).toBe(1);
+  expect((await restored.get('/tickets')).body).toMatchObject({ unread: 1, items: [{ status: 'answered' }] });
   expect((await stat(file)).mode & 0o777).toBe(0o600);
 });
 
