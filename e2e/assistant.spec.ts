@@ -1,3 +1,4 @@
+import { NOT_IN_MANUAL } from '@cms/contract/assistant';
 import type { Page } from '@playwright/test';
 import { expect, signInWith, test } from './support/test.ts';
 
@@ -21,7 +22,7 @@ test('Acceptance check 10: the Assistant asks for consent, stays locked after De
 }) => {
   await setConsent(cms, 'unset');
   await signIn('editor');
-  await page.goto(`${cms.url}/app/assistant`);
+  await button(page, /^Assistant/).click();
   await expect(heading(page, 'Consent')).toBeVisible();
   await button(page, 'Decline').click();
   await expect(heading(page, 'The Assistant is locked')).toBeVisible();
@@ -84,4 +85,41 @@ test("A provider's passage opens whatever its title, and a question that could n
 
   await source(page, title).click();
   await expect(heading(page, title)).toBeVisible();
+});
+
+test('A question that the manual does not cover becomes a ticket with the conversation', async ({
+  page,
+  cms,
+  signIn,
+}) => {
+  await setConsent(cms, 'granted');
+  await signIn('editor');
+  await button(page, /^Assistant/).click();
+  await ask(page, 'Can I change the logo of my website?');
+  await expect(page.getByText(NOT_IN_MANUAL)).toBeVisible();
+  await button(page, 'Open a ticket with this conversation').click();
+  await expect(page.getByLabel('Subject')).toHaveValue('Can I change the logo of my website?');
+  await button(page, 'Send').click();
+
+  await expect.poll(async () => (await cms.as('staff').get('/tickets')).body.total).toBe(1);
+  const [{ id }] = (await cms.as('staff').get('/tickets')).body.items;
+  expect((await cms.as('staff').get(`/tickets/${id}`)).body.messages).toMatchObject([
+    { text: `Me: Can I change the logo of my website?\n\nAssistant: ${NOT_IN_MANUAL}` },
+  ]);
+});
+
+test("The desk suggests a reply only once the ticket's author has consented", async ({ page, cms, signIn }) => {
+  const { id } = (await cms.as('editor').post('/tickets', { subject: 'Lake', text: 'How do I rotate a photo?' })).body;
+  const asked: string[] = [];
+  page.on('request', (request) => request.url().endsWith('/suggestion') && asked.push(request.url()));
+  await signIn('staff');
+  await page.goto(`${cms.url}/app/tickets/${id}`);
+  const reply = page.getByRole('textbox', { name: 'Reply' });
+  await expect(reply).toBeVisible();
+  expect(asked).toEqual([]);
+
+  await setConsent(cms, 'granted');
+  await page.reload();
+  await button(page, 'Use this reply').click();
+  await expect(reply).toHaveValue(/tap Rotate/);
 });

@@ -135,3 +135,11 @@ test("a ticket's subject is tried for its first message only", async ({ cms }) =
   await editor.post(`/tickets/${id}/messages`, { text: 'Good evening from Riva' });
   expect(await suggestion()).toMatchObject({ text: NOT_IN_MANUAL, sources: [] });
 });
+
+test('a passage that the ticket already quotes is not suggested again', async ({ cms }) => {
+  const editor = await consenting(cms);
+  const subject = 'How do I rotate a picture?';
+  const text = `Me: ${subject}\n\nAssistant: ${(await ask(editor, subject)).body.text}`;
+  const { id } = (await editor.post('/tickets', { subject, text })).body;
+  expect((await cms.as('staff').get(`/tickets/${id}/suggestion`)).body.sources).toEqual([]);
+});

@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { NOT_IN_MANUAL, plainText } from '@cms/contract/assistant';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -54,6 +55,17 @@ test('the tuning questions are answered and refused as before, and every label i
   expect(rightRefusals / uncovered, misses.join('\n')).toBeGreaterThan(0.9);
   const labels = [...labelledQuestions('tuning'), ...labelledQuestions('held-out')].flatMap(({ titles }) => titles);
   expect(labels.filter((label) => !manual.passages.some(({ title }) => title === label))).toEqual([]);
+});
+
+test('every name that the manual prints in bold is a text of the app', () => {
+  const folder = new URL('../../../mobile/src/', import.meta.url);
+  const source = readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((file) => /(?<!\.test|\.generated)\.tsx?$/.test(file))
+    .map((file) => readFileSync(new URL(file, folder), 'utf8'))
+    .join('\n');
+  const spans = manual.passages.flatMap(({ blocks }) => blocks.flatMap((block) => block.spans));
+  const names = new Set(spans.filter(({ bold }) => bold).map(({ text }) => text));
+  expect([...names].filter((name) => !new RegExp(`['"\`>]\\s*${name}\\s*['"\`<]`).test(source))).toEqual([]);
 });
 
 test('Markdown is cut at its headings, and read as the words that it shows', () => {

@@ -1,4 +1,4 @@
-import type { Answer } from '@cms/contract/assistant';
+import { NOT_IN_MANUAL, unsourced, type Answer } from '@cms/contract/assistant';
 import type { Queries } from '../db/db.ts';
 import { requireTicket, type Caller } from '../support/sight.ts';
 import { requireConsent } from './consent.ts';
@@ -17,7 +17,9 @@ export async function suggestReply(queries: Queries, staff: Caller, ticketId: st
     .limit(2)
     .execute();
   const manual = await manualOf(queries, projectId);
-  const answer = manual.answer(latest?.text ?? '');
+  const message = latest?.text ?? '';
   // The subject sums up the first message only.
-  return answer.sources.length > 0 || earlier ? answer : manual.answer(subject);
+  const answers = (earlier ? [message] : [message, subject]).map((text) => manual.answer(text));
+  // A ticket opened from a conversation quotes the passages that did not help.
+  return answers.find(({ text, sources }) => sources.length > 0 && !message.includes(text)) ?? unsourced(NOT_IN_MANUAL);
 }

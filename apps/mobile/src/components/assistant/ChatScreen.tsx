@@ -2,14 +2,17 @@ import { router } from 'expo-router';
 import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { ticketFrom } from '@/assistant/transcript';
 import { ChatBubble } from '@/components/assistant/ChatBubble';
 import { QuestionBar } from '@/components/assistant/QuestionBar';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { QueryState } from '@/components/QueryState';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useChat } from '@/services/assistant';
 import { useProject } from '@/stores/manifest';
+import { startTicket } from '@/support/startTicket';
 import { space } from '@/theme/tokens';
 
 export function ChatScreen() {
@@ -44,7 +47,16 @@ export function ChatScreen() {
                 <ChatBubble key={message.id} message={message} />
               ))}
             </View>
-            <View key={last.id} onLayout={showNewest} />
+            <View key={last.id} onLayout={showNewest}>
+              {!expired && (
+                <Button
+                  variant={last.sources.length > 0 ? 'text' : 'soft'}
+                  icon="chatbubbles-outline"
+                  label="Open a ticket with this conversation"
+                  onPress={() => startTicket(ticketFrom(messages))}
+                />
+              )}
+            </View>
           </>
         ) : (
           <EmptyState

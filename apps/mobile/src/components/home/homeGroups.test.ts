@@ -15,7 +15,7 @@ test('Groups keep their order, and a type that the app does not know opens as da
   expect(outline(groups)).toEqual([
     ['Data', 'Rota'],
     ['Content', 'News'],
-    ['Support', 'Help'],
+    ['Support', 'Help', 'Assistant'],
   ]);
   expect(groups[0].tiles[0].href).toBe('/data/rota-id');
   expect(groups[2].tiles[0]).toMatchObject({ unread: 2, caption: '2 unread' });

@@ -38,6 +38,14 @@ const fixedCaptions: Record<string, string | undefined> = {
   info: 'Company, licence',
 };
 
+const assistant: HomeTile = {
+  id: 'assistant',
+  type: 'support',
+  icon: 'sparkles-outline',
+  label: 'Assistant',
+  caption: 'Ask the manual',
+  href: '/assistant',
+};
 const users: HomeTile = {
   id: 'users',
   type: 'admin',
@@ -66,6 +74,7 @@ function tileOf(section: ManifestSection, unread: number): HomeTile {
 /** The groups that hold a tile, in a fixed order. A type that this build does not know goes under Data. */
 export function homeGroups(sections: ManifestSection[], { admin, onWeb, unread }: Viewer) {
   const tiles = sections.map((section) => tileOf(section, unread));
+  if (tiles.some(({ type }) => type === 'support')) tiles.push(assistant);
   if (admin) tiles.push(users);
   if (admin && onWeb) tiles.push(switches);
   return Object.entries(groupLabels)

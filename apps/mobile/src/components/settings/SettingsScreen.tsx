@@ -33,7 +33,7 @@ export function SettingsScreen() {
         </Card>
       </Group>
       {project && <NotificationSettings />}
-      {user.role !== 'staff' && <AssistantSettings />}
+      {project && <AssistantSettings />}
       <Row icon="log-out-outline" title="Sign out" danger onPress={confirmSignOut} />
       <Text variant="caption" centered>
         {Constants.expoConfig?.name} {Constants.expoConfig?.version}

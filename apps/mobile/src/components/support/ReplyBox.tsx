@@ -1,6 +1,7 @@
 import { newMessageSchema, type Thread } from '@cms/contract/support';
 import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { SuggestedReply } from '@/components/assistant/SuggestedReply';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { FileRow } from '@/components/files/FileRow';
@@ -34,6 +35,7 @@ export function ReplyBox({ thread, draft }: { thread: Thread; draft: MessageDraf
     <BottomBar
       above={
         <>
+          {draft.text === '' && <SuggestedReply thread={thread} onUse={(text) => editDraft(key, { text })} />}
           {stopWaiting && <UploadWait onCancel={stopWaiting} />}
           {draft.attachmentIds.length > 0 && (
             <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.attachments}>
