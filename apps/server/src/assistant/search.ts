@@ -7,6 +7,8 @@ import { FILLER, SYNONYMS } from './vocabulary.ts';
 
 /** The share of a question's weight that a passage must account for. */
 const ENOUGH_COVERAGE = 0.66;
+/** How like its title or one of its phrasings the question must be, since words scattered over a passage prove little. */
+const ENOUGH_LIKENESS = 0.35;
 /** What a word counts for when it is in a passage's text, but not in its title or phrasings. */
 const IN_TEXT_ONLY = 0.7;
 /** How much the library's own score adds to a passage's rank. */
@@ -74,6 +76,7 @@ export function indexPassages(passages: SearchablePassage[], ownCount: number) {
       });
       if (coverage < ENOUGH_COVERAGE) return [];
       const closest = (waysToAsk[id] ?? []).reduce((best, way) => Math.max(best, likeness(way)), 0);
+      if (!own && closest < ENOUGH_LIKENESS) return [];
       const score = result.score / (results[0] ?? result).score;
       return { id, rank: (coverage + closest + SCORE_SHARE * score) * (own ? OWN_BOOST : 1) };
     });

@@ -6,7 +6,7 @@ export const FILLER = new Set(
     a about able accidentally actually after again all already also always am an and another any anymore anything anyway are
     as at be because been being both but by can could dear did different do does doing done during each either else even ever every
     for from get gets getting go goes going got greetings had happen happens has have having he hello her here hers hey hi
-    him his how i id if im in into is it its itself ive just kind know let lets like may me mean means might mine more must
+    him his how i id if im in into is it item items its itself ive just kind know let lets like may me mean means might mine more must
     my myself need needs now of ok okay on one ones only onto or other our ours own please possible quickly really regards
     say said says she should simply so some something somehow still such tell than thank thanks that thats the their them then
     there theres these they thing things this those to too tried try trying up us very via want wanted wants was way we
@@ -35,7 +35,6 @@ export const SYNONYMS = [
   'administrator admin',
   'provider agency',
   'customer client guest',
-  'booking reservation',
   'licence license subscription',
   'statistics stats',
   'link hyperlink',
@@ -43,6 +42,7 @@ export const SYNONYMS = [
   'big large huge',
   'earlier previous old older former',
   'mistake accident error',
+  'tomorrow tonight monday tuesday wednesday thursday friday saturday sunday',
   'tap click press',
   'choose pick select',
   'under underneath below beneath',
@@ -60,6 +60,8 @@ export const SYNONYMS = [
 export const PHRASES: [RegExp, string][] = [
   [/\be[- ]mail/g, 'email'],
   [/\bweb (site|page)/g, 'website'],
+  // Its stem would be "book".
+  [/\bbookings?\b/g, 'reservation'],
   [/\bwi-fi\b/g, 'wifi'],
   [/\b(log|sign)(s|g?ed|g?ing)?[- ]?(in|into|on)\b/g, 'login'],
   [/\b(log|sign)(s|g?ed|g?ing)?[- ]?(out|off)\b/g, 'logout'],
