@@ -1,6 +1,16 @@
 import type { Page } from '@playwright/test';
 import { pdf, photo } from '../apps/server/test/fileFixtures.ts';
-import { choose, drawnWidth, factsOf, given, openDetails, openFiles, store, storedNames } from './support/files.ts';
+import {
+  choose,
+  drawnWidth,
+  factsOf,
+  given,
+  openDetails,
+  openFiles,
+  store,
+  storeMany,
+  storedNames,
+} from './support/files.ts';
 import { button } from './support/records.ts';
 import { expect, test } from './support/test.ts';
 
@@ -30,20 +40,9 @@ test('search and filters narrow the grid', async ({ page, cms, signIn }) => {
 });
 
 test('a library of 10,000 draws a few screens of tiles and fetches thumbnails only', async ({ page, cms, signIn }) => {
-  const model = await store(cms, 'Model.jpg');
-  const thumbnail = await photo({ width: 200, height: 150 });
+  await storeMany(cms, 10_000);
   const pictures: string[] = [];
-  await page.route(`${cms.url}/files?*`, (route) => {
-    const query = new URL(route.request().url()).searchParams;
-    const [number, size] = [Number(query.get('page')), Number(query.get('pageSize'))];
-    const places = Array.from({ length: size }, (_, index) => (number - 1) * size + index);
-    const items = places.map((place) => ({ ...model, id: `copy-${place}`, name: `Photo ${place}.jpg` }));
-    return route.fulfill({ json: { items, page: number, total: 10_000 } });
-  });
-  await page.route(`${cms.url}/files/copy-*`, (route) => {
-    pictures.push(route.request().url());
-    return route.fulfill({ body: thumbnail, contentType: 'image/jpeg' });
-  });
+  page.on('request', (request) => /\/files\/[\da-f-]{36}(\?|$)/.test(request.url()) && pictures.push(request.url()));
   await signIn('editor');
   await openFiles(page);
   await expect(page.getByText('10,000 files')).toBeVisible();
@@ -54,6 +53,8 @@ test('a library of 10,000 draws a few screens of tiles and fetches thumbnails on
     expect(await button(page, /^Photo \d{4}\.jpg$/).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [100], timeout: 90_000 });
   expect(await tiles(page).count()).toBeLessThan(80);
+  await expect.poll(() => drawnWidth(page.locator('body'))).toBeGreaterThan(0);
+  expect(pictures.length).toBeGreaterThan(0);
   expect(pictures.filter((url) => !/[?&]w=[24]00\b/.test(url))).toEqual([]);
 });
 
@@ -147,6 +148,31 @@ test('crop and rotate name the live item that they change, and the original come
   await button(page, 'Original').click();
   await saveCrop();
   await expect.poll(() => factsOf(cms, id)).toMatchObject({ width: 800, height: 400, crop: null });
+});
+
+test('the focal point and the crop can be set by keyboard alone, and each step is read out', async ({
+  page,
+  cms,
+  signIn,
+}) => {
+  const { id } = await store(cms, 'Lake.jpg', await photo({ width: 800, height: 400 }));
+  const press = async (...names: string[]) => {
+    for (const name of names) await button(page, name).press('Enter');
+  };
+  const status = (text: string) => expect(page.getByRole('status').filter({ hasText: text })).toBeVisible();
+  await signIn('editor');
+  await openDetails(page, 'Lake.jpg');
+  await button(page, /^Focal point/).press('Enter');
+  await press('Move left', 'Move left', 'Move down');
+  await status('40% across and 55% down');
+  await press('Save');
+  await expect.poll(() => factsOf(cms, id)).toMatchObject({ focalPoint: { x: 0.4, y: 0.55 } });
+
+  await page.goto(`${cms.url}/app/file/${id}/crop`);
+  await press('Narrower', 'Narrower', 'Shorter', 'Move', 'Move right');
+  await status('720 × 380 px, left 40, top 0');
+  await press('Save');
+  await expect.poll(() => factsOf(cms, id)).toMatchObject({ width: 720, height: 380 });
 });
 
 test('Replace keeps the public link, names the live item, and keeps the earlier version', async ({

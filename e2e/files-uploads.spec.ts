@@ -125,6 +125,25 @@ test('files can be dropped and pasted', async ({ page, cms, signIn }) => {
   await expect.poll(() => storedNames(cms)).toEqual(['Menu.pdf', 'Pool.jpg']);
 });
 
+test('an open picker takes a drop or a paste, once, for whoever asked', async ({ page, cms, signIn }) => {
+  await signIn('editor');
+  await openFiles(page);
+  await button(page, 'Upload').click();
+  await expect(button(page, 'Photo library')).toBeVisible();
+  await handToPage(page, 'drop', 'Menu.pdf', await pdf());
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await button(page, 'Write news').click();
+  await button(page, /^Cover photo/).click();
+  await button(page, 'Files').click();
+  await expect(page.getByRole('dialog', { name: 'Choose from Files' })).toBeVisible();
+  await handToPage(page, 'paste', 'Pool.jpg', await photo());
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect.poll(() => drawnWidth(page.locator('body'))).toBe(640);
+  await expect.poll(() => storedNames(cms)).toEqual(['Menu.pdf', 'Pool.jpg']);
+});
+
 test('a photo picked offline shows at once, is seen from every screen, and goes when the connection returns', async ({
   page,
   context,

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
 import { hasSamples, pdf, photo, samplesFolder } from '../apps/server/test/fileFixtures.ts';
-import { drawnWidth, openFiles, recordHandOvers, store, storedFiles } from './support/files.ts';
+import { drawnWidth, openFiles, recordHandOvers, store, storeMany, storedFiles } from './support/files.ts';
+import { scannedPdf } from './support/scannedPdf.ts';
 import { button } from './support/records.ts';
 import { expect, test } from './support/test.ts';
 
@@ -116,6 +117,35 @@ test('a photo zooms by pinch and double tap, and a swipe leads to the next', asy
   await expect.poll(async () => (await shown('Second.jpg').boundingBox())?.x).toBe(0);
   await button(page, 'Back').click();
   await expect(button(page, 'First.jpg')).toBeVisible();
+});
+
+test('swiping goes on past the pages that the grid had loaded', async ({ page, cms, signIn }) => {
+  await storeMany(cms, 125);
+  await signIn('reader');
+  await openFiles(page);
+  await button(page, 'Photo 1.jpg').click();
+  await expect(page.getByText('1 of 120+')).toBeVisible();
+  for (let place = 2; place <= 121; place++) {
+    await button(page, 'Next').dispatchEvent('click');
+    await page.getByText(`${place} of 12`).waitFor();
+  }
+  await expect(page.getByText('121 of 125')).toBeVisible();
+  await touch(page, [[330, 60]]);
+  await expect(page.getByRole('img', { name: 'Photo 122.jpg' })).toBeVisible();
+});
+
+test('a JPEG 2000 picture is drawn, and Chinese whose font is not embedded is read', async ({ page, cms, signIn }) => {
+  await store(cms, 'Scan.pdf', await scannedPdf());
+  await signIn('reader');
+  await openFiles(page);
+  await button(page, 'Scan.pdf').click();
+  await expect(pdfPage(page)).toContainText('你好');
+  const middle = await pdfPage(page)
+    .locator('canvas')
+    .evaluate((canvas: HTMLCanvasElement) => [
+      ...canvas.getContext('2d')!.getImageData(canvas.width / 2, canvas.height / 2, 1, 1).data,
+    ]);
+  expect(middle).toEqual([200, 0, 0, 255]);
 });
 
 test('a locked PDF asks for its password, and prints once it is open', async ({ page, cms, signIn }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { StoredFile } from '@cms/contract/files';
 import { expect, type Page } from '@playwright/test';
 import { photo } from '../../apps/server/test/fileFixtures.ts';
@@ -35,6 +36,29 @@ export async function store(cms: TestServer, name: string, bytes?: Buffer): Prom
   const answer = await cms.as('admin').upload(bytes ?? (await photo()), name);
   expect(answer.status).toBe(201);
   return answer.body;
+}
+
+/** Fills the library with copies of one upload, "Photo 1.jpg" being the newest. Rows go in far sooner than uploads. */
+export async function storeMany(cms: TestServer, count: number) {
+  const { id } = await store(cms, `Photo ${count}.jpg`, await photo({ width: 200, height: 150 }));
+  await cms.db.write(async (trx) => {
+    const file = await trx.selectFrom('files').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+    const version = await trx.selectFrom('fileVersions').selectAll().where('fileId', '=', id).executeTakeFirstOrThrow();
+    const copies = Array.from({ length: count - 1 }, (_, place) => ({
+      ...file,
+      id: randomUUID(),
+      seq: file.seq + 1 + place,
+      name: `Photo ${count - 1 - place}.jpg`,
+    }));
+    while (copies.length > 0) {
+      const batch = copies.splice(0, 500);
+      await trx.insertInto('files').values(batch).execute();
+      await trx
+        .insertInto('fileVersions')
+        .values(batch.map((copy) => ({ ...version, fileId: copy.id })))
+        .execute();
+    }
+  });
 }
 
 export const storedFiles = async (cms: TestServer): Promise<StoredFile[]> =>

@@ -1,3 +1,4 @@
+import { basePath } from '@/lib/basePath';
 import { useArrival } from '@/stores/arrival';
 import { useSession } from '@/stores/session';
 import { finishSignIn, prepareSignIn, reportSignInFailure, type PendingSignIn } from './signInRequest';
@@ -6,8 +7,6 @@ import { restoreSession } from './start';
 const PENDING_KEY = 'cms.pendingSignIn';
 const INSECURE = 'Open this page with https:// to sign in';
 
-// Metro serves the app at its own root; the server serves it under the base path.
-const basePath = __DEV__ ? '' : (process.env.EXPO_BASE_URL ?? '');
 const redirectPath = `${basePath}/auth`;
 
 function pageAskedFor(): string {

@@ -4,4 +4,4 @@ import type { PickedFile, PickOptions } from './picking';
 export const queueDroppedFiles = async (_files: File[], _options: PickOptions): Promise<PickedFile[]> => [];
 
 /** Takes files that are dropped or pasted anywhere on the page, and tells whether some are being dragged over it. */
-export const useDroppedFiles = (_options: PickOptions | undefined): boolean => false;
+export const useDroppedFiles = (_onFiles: (files: File[]) => void): boolean => false;

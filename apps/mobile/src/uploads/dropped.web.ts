@@ -5,18 +5,16 @@ import { chosenInBrowser } from './sources.web';
 
 export const queueDroppedFiles = (files: File[], options: PickOptions) => enqueue(chosenInBrowser(files), options);
 
-export function useDroppedFiles(options: PickOptions | undefined): boolean {
+export function useDroppedFiles(onFiles: (files: File[]) => void): boolean {
   // Entering a child fires before leaving its parent, so the drag is over the page while the count is above zero.
   const [depth, setDepth] = useState(0);
-  const listening = options !== undefined;
   const take = useEffectEvent((event: Event, data: DataTransfer | null) => {
-    if (!options || !data?.files.length) return;
+    if (!data?.files.length) return;
     event.preventDefault();
-    void queueDroppedFiles([...data.files], options);
+    onFiles([...data.files]);
   });
 
   useEffect(() => {
-    if (!listening) return;
     const stop = new AbortController();
     const onDrag = (name: 'dragenter' | 'dragover' | 'dragleave' | 'drop', react: (event: DragEvent) => void) =>
       window.addEventListener(name, (event) => event.dataTransfer?.types.includes('Files') && react(event), stop);
@@ -29,7 +27,7 @@ export function useDroppedFiles(options: PickOptions | undefined): boolean {
     });
     window.addEventListener('paste', (event) => take(event, event.clipboardData), stop);
     return () => stop.abort();
-  }, [listening]);
+  }, []);
 
-  return listening && depth > 0;
+  return depth > 0;
 }

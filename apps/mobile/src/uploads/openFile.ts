@@ -5,17 +5,13 @@ import { api } from '@/services/api';
 import { fileQuery, refreshFileLists } from '@/services/files';
 import { isUnreachable, messageOf } from '@/services/problem';
 import { queryClient } from '@/services/queryClient';
+import { offerSiblings, type Siblings } from './siblings';
 
 const SHEET_TIMEOUT_MS = 60_000;
 
-// Thousands of ids do not fit in an address. After a reload, the viewer shows the one file.
-let siblings: readonly string[] = [];
-
-export const siblingsOf = (fileId: string): readonly string[] => (siblings.includes(fileId) ? siblings : [fileId]);
-
 /** Opens the viewer, where a swipe leads to the next of `siblingIds`. */
-export function openFile(fileId: string, siblingIds: readonly string[] = []): void {
-  siblings = siblingIds;
+export function openFile(fileId: string, siblingIds: readonly string[] = [], more?: Siblings['more']): void {
+  offerSiblings({ ids: siblingIds, more });
   router.push(`/file/${fileId}`);
 }
 

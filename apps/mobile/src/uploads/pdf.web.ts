@@ -1,4 +1,5 @@
 import type { PDFDocumentProxy } from 'pdfjs-dist';
+import { basePath } from '@/lib/basePath';
 import { blobAt } from './blobs.web';
 
 /** Below the largest canvas that Safari will make. */
@@ -6,13 +7,24 @@ const MOST_PIXELS = 12_000_000;
 
 export async function openPdf(uri: string, password: string | undefined): Promise<PDFDocumentProxy> {
   const data = await blobAt(uri).arrayBuffer();
-  const [{ getDocument, VerbosityLevel }] = await Promise.all([
-    import('pdfjs-dist/legacy/build/pdf.mjs'),
-    import('pdfjs-dist/legacy/build/pdf.worker.mjs'),
-  ]);
-  // The panel's content security policy allows no code to be made at run time.
-  return getDocument({ data, password, isEvalSupported: false, useWasm: false, verbosity: VerbosityLevel.ERRORS })
-    .promise;
+  const { getDocument, GlobalWorkerOptions, VerbosityLevel, version } = await import('pdfjs-dist/legacy/build/pdf.mjs');
+  // The build copies these. The worker fetches a decoder, a character map or a font when a page needs it.
+  const parts = `${location.origin}${basePath}/pdfjs.generated.${version}`;
+  GlobalWorkerOptions.workerSrc = `${parts}/worker.mjs`;
+  const loading = getDocument({
+    data,
+    password,
+    cMapUrl: `${parts}/cmaps/`,
+    iccUrl: `${parts}/iccs/`,
+    standardFontDataUrl: `${parts}/fonts/`,
+    wasmUrl: `${parts}/wasm/`,
+    // The content security policy allows no script to be made at run time.
+    isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
+  });
+  // A document that did not open still has its worker.
+  loading.promise.catch(() => loading.destroy());
+  return loading.promise;
 }
 
 /** Draws a page on a canvas of its own, `pixels` wide. */

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { dismissToast, toast } from '@/components/toast';
 import { registerSessionPart } from '@/session/parts';
 import { currentManifest } from '@/stores/manifest';
+import { queueDroppedFiles } from './dropped';
 import { enqueue } from './enqueue';
 import {
   AccessDenied,
@@ -17,10 +18,13 @@ import type { ChosenFile } from './upload';
 
 export type { PickedFile, PickOptions };
 
+/** Ends a step with files that were dropped or pasted on it. */
+type Drop = (files: File[]) => void;
+
 /** What the picker's host shows. Each step ends by calling its `answer`, with nothing if the user backs out. */
 export type PickerStep =
-  | { step: 'source'; title: string; sources: Source[]; answer(source?: Source): void }
-  | { step: 'files'; options: PickOptions; answer(files?: PickedFile[]): void }
+  | { step: 'source'; title: string; sources: Source[]; answer(source?: Source): void; drop?: Drop }
+  | { step: 'files'; options: PickOptions; answer(files?: PickedFile[]): void; drop: Drop }
   | { step: 'denied'; source: AccessDenied['source']; answer(): void };
 
 export const usePicker = create<{ open?: PickerStep }>(() => ({}));
@@ -40,6 +44,7 @@ export function askForSource<Chosen extends Source, Item>(
   title: string,
   sources: Chosen[],
   next: (source: Chosen) => Promise<Item[]>,
+  takeDropped?: (files: File[]) => Promise<Item[]>,
 ): Promise<Item[]> {
   const [only] = sources;
   if (only && sources.length === 1) return next(only);
@@ -53,6 +58,12 @@ export function askForSource<Chosen extends Source, Item>(
         const source = sources.find((offered) => offered === given);
         resolve(source ? next(source) : []);
       },
+      drop:
+        takeDropped &&
+        ((files) => {
+          closeStep();
+          resolve(takeDropped(files));
+        }),
     }),
   );
 }
@@ -82,6 +93,10 @@ const pickInFiles = (options: PickOptions) =>
         closeStep();
         resolve(files);
       },
+      drop(files) {
+        closeStep();
+        resolve(queueDroppedFiles(files, options));
+      },
     }),
   );
 
@@ -99,7 +114,10 @@ export function pickFiles(options: PickOptions): Promise<PickedFile[]> {
   const { kind, source, sectionId, title = TITLES[kind] } = options;
   const offered: Source[] = deviceSources(kind, hasCamera());
   if (takesLibraryFiles(sectionId)) offered.push('files');
-  return askForSource(title, source ? [source] : offered, (chosen) =>
-    chosen === 'files' ? pickInFiles(options) : pickOnDevice(chosen, options),
+  return askForSource(
+    title,
+    source ? [source] : offered,
+    (chosen) => (chosen === 'files' ? pickInFiles(options) : pickOnDevice(chosen, options)),
+    (files) => queueDroppedFiles(files, options),
   );
 }

@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createQueue, type QueuePorts, type Transfer } from './queue';
-import { failureOf, type Upload, type UploadRow } from './upload';
+import { failureOf, FileRefusal, type Upload, type UploadRow } from './upload';
 import { PATIENCE_MS, watched } from './watchdog';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -199,6 +199,48 @@ test('whatever is lost and whenever tabs restart, every file arrives, always wit
     ),
     { seed: 3, numRuns: 60 },
   ));
+
+test('whatever is refused, retried or cancelled, the server ends with the files that were kept, sent one at a time', () => {
+  const ids = ['a', 'b', 'c'];
+  const step = fc.record({
+    does: fc.constantFrom('cancel', 'retry', 'toggle connection'),
+    id: fc.constantFrom(...ids),
+    tab: fc.nat(1),
+    afterMs: fc.nat(400),
+  });
+  const fate = fc.constantFrom('arrives', 'dropped', 'reply lost', 'refused');
+  return fc.assert(
+    fc.asyncProperty(fc.array(fate), fc.array(step), async (fates, steps) => {
+      const [device, server, cancelled] = [aDevice(), new Set<string>(), new Set<string>()];
+      let [underWay, mostAtOnce] = [0, 0];
+      async function send({ id }: UploadRow, _: string, transfer: Transfer) {
+        const fate = fates.pop() ?? 'arrives';
+        mostAtOnce = Math.max(mostAtOnce, ++underWay);
+        if (fate === 'arrives' || fate === 'reply lost') server.add(id);
+        const answered = new Promise((resolve) => setTimeout(resolve, 200));
+        await Promise.race([answered, untilAborted(transfer)]).finally(() => underWay--);
+        if (fate !== 'arrives') throw fate === 'refused' ? new FileRefusal('No') : noAnswer();
+      }
+      const tabs = [0, 1].map(() => device.open({ send, withdraw: async (id) => server.delete(id) }));
+      await tabs[0].pick(...ids);
+      for (const { does, id, tab, afterMs } of steps) {
+        await settle(afterMs);
+        if (does === 'cancel' && device.stored.has(id)) cancelled.add(id);
+        if (does === 'toggle connection') device.online = !device.online;
+        else await tabs[tab][does](id);
+      }
+      device.online = true;
+      do {
+        for (const id of ids) await tabs[0].retry(id);
+        await settle(HOUR);
+      } while (tabs[0].shown.some(({ status }) => status === 'refused'));
+
+      expect([...server].sort()).toEqual(ids.filter((id) => !cancelled.has(id)));
+      expect([mostAtOnce, device.copies.size]).toEqual([1, 0]);
+    }),
+    { seed: 3, numRuns: 100 },
+  );
+});
 
 test('a slow transfer may go on, and a silent one is given up', async () => {
   let inner!: Transfer;

@@ -20,10 +20,14 @@ export function withEnding(name: string, mime: string): string {
 
 /** A name as it is stored: one line, of bounded length, and with no ending that names another type. */
 export function storedName(given: string, mime: string): string {
-  const line = tidy(given.replace(DIRECTION_MARKS, '')).replace(/[\n\t/\\]+/g, ' ');
+  const line = tidy(given.replace(DIRECTION_MARKS, ''))
+    .replace(/[\n\t/\\]+/g, ' ')
+    .trim();
   const ending = TYPE_ENDING.exec(line)?.[0] ?? '';
   const letters = [...line.slice(0, line.length - ending.length)];
   const stem = letters.slice(0, fileLimits.nameCharacters - ending.length).join('');
+  // Cutting a name short may lay bare an ending.
+  if (!ending && stem !== line) return storedName(stem, mime);
   const name = (stem.trim() || 'Untitled') + ending;
   return ending ? withEnding(name, mime) : name;
 }

@@ -5,16 +5,26 @@ import { View } from 'react-native';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { Chip, ChipScroller } from '@/components/Chip';
-import { isSameCrop, ratioWithin, shaped, turned, turnedSize, WHOLE } from '@/components/files/cropArea';
+import {
+  areaInWords,
+  grown,
+  isSameCrop,
+  moved,
+  ratioWithin,
+  shaped,
+  turned,
+  turnedSize,
+  WHOLE,
+} from '@/components/files/cropArea';
 import { CropFrame, HANDLE_REACH } from '@/components/files/CropFrame';
 import { NotEditable } from '@/components/files/NotEditable';
+import { NudgePad } from '@/components/files/NudgePad';
 import { Stage } from '@/components/files/Stage';
 import { useBusy } from '@/components/files/useBusy';
 import { useCanEditFile } from '@/components/files/useFileRights';
 import { fitted } from '@/components/files/zoom';
 import { goBack } from '@/components/goBack';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import { api } from '@/services/api';
 import { space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
@@ -40,6 +50,7 @@ export function CropScreen({ file }: { file: StoredFile }) {
   const saved = file.crop ? { rotate: file.crop.rotate, area: file.crop.area } : UNCROPPED;
   const [crop, setCrop] = useState(saved);
   const [shape, setShape] = useState<number>();
+  const [action, setAction] = useState<'resize' | 'move'>('resize');
   const [busy, run] = useBusy<'save'>();
   const original = file.crop?.original ?? { version: file.version, width: file.width ?? 1, height: file.height ?? 1 };
   const thumbnail = useThumbnail(
@@ -49,10 +60,13 @@ export function CropScreen({ file }: { file: StoredFile }) {
 
   const photo = turnedSize(original, crop.rotate);
   const whole = isSameCrop(crop, UNCROPPED);
+  const ratio = shape && ratioWithin(shape, photo);
+  const nudge = (dx: number, dy: number) =>
+    setCrop({ ...crop, area: action === 'move' ? moved(crop.area, dx, dy) : grown(crop.area, dx, dy, ratio) });
 
   function apply(next: Crop, nextShape: number | undefined) {
-    const ratio = nextShape && ratioWithin(nextShape, turnedSize(original, next.rotate));
-    setCrop(ratio ? { ...next, area: shaped(next.area, ratio) } : next);
+    const nextRatio = nextShape && ratioWithin(nextShape, turnedSize(original, next.rotate));
+    setCrop(nextRatio ? { ...next, area: shaped(next.area, nextRatio) } : next);
     setShape(nextShape);
   }
 
@@ -109,19 +123,15 @@ export function CropScreen({ file }: { file: StoredFile }) {
               style={[styles.frame, { width: size.width + 2 * HANDLE_REACH, height: size.height + 2 * HANDLE_REACH }]}
             >
               <Image {...thumbnail} accessibilityLabel="" contentFit="fill" style={[styles.photo, turn]} />
-              <CropFrame
-                size={size}
-                area={crop.area}
-                ratio={shape && ratioWithin(shape, photo)}
-                onChange={(area) => setCrop({ ...crop, area })}
-              />
+              <CropFrame size={size} area={crop.area} ratio={ratio} onChange={(area) => setCrop({ ...crop, area })} />
             </View>
           );
         }}
       </Stage>
-      <Text variant="mono" centered style={styles.pixels}>
-        {`${Math.round(photo.width * crop.area.width)} × ${Math.round(photo.height * crop.area.height)} px`}
-      </Text>
+      <NudgePad action={action} status={areaInWords(crop.area, photo)} onNudge={nudge}>
+        <Chip label="Resize" selected={action === 'resize'} onPress={() => setAction('resize')} />
+        <Chip label="Move" selected={action === 'move'} onPress={() => setAction('move')} />
+      </NudgePad>
     </Screen>
   );
 }
@@ -130,5 +140,4 @@ const useStyles = makeStyles((colors) => ({
   stage: { marginHorizontal: space.sm },
   frame: { alignItems: 'center', justifyContent: 'center' },
   photo: { position: 'absolute', backgroundColor: colors.inset },
-  pixels: { paddingBottom: space.md },
 }));

@@ -19,13 +19,12 @@ import { useOnline } from '@/stores/connection';
 import { space } from '@/theme/tokens';
 import { restoreFiles } from '@/uploads/fileActions';
 import { printFile, shareFile, type OpenedFile } from '@/uploads/handOver';
-import { siblingsOf } from '@/uploads/openFile';
+import { useSiblings } from '@/uploads/siblings';
 import { retryUpload, type Upload } from '@/uploads/uploads';
 import { useOpenedFile } from '@/uploads/useOpenedFile';
 
 export function FileViewer({ fileId }: { fileId: string }) {
-  const [ids] = useState(() => siblingsOf(fileId));
-  const index = ids.indexOf(fileId);
+  const { ids, index, hasMore } = useSiblings(fileId);
   const { file, upload, kind, opening } = useOpenedFile(fileId);
   const opened = opening.data;
   const canChange = useCanChangeContent(file);
@@ -110,7 +109,7 @@ export function FileViewer({ fileId }: { fileId: string }) {
       {index >= 0 && ids.length > 1 && (
         <View style={styles.steps}>
           <IconButton label="Previous" icon="chevron-back" disabled={index === 0} onPress={() => goTo(index - 1)} />
-          <Text variant="mono">{`${index + 1} of ${ids.length}`}</Text>
+          <Text variant="mono">{`${index + 1} of ${ids.length}${hasMore ? '+' : ''}`}</Text>
           <IconButton
             label="Next"
             icon="chevron-forward"

@@ -1,11 +1,12 @@
-import { isPhoto, type FileFilter } from '@cms/contract/files';
+import type { FileFilter } from '@cms/contract/files';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { FileFilters } from '@/components/files/FileFilters';
 import { FileTile, TILE_WIDTH } from '@/components/files/FileTile';
-import { gridItems, toggled, type GridItem } from '@/components/files/gridItems';
+import { gridItems, photosOf, toggled, type GridItem } from '@/components/files/gridItems';
 import { SelectionBar } from '@/components/files/SelectionBar';
 import { InUseSheet } from '@/components/files/UsageList';
 import { IconButton } from '@/components/IconButton';
@@ -18,12 +19,14 @@ import { QueueProgress } from '@/components/uploads/QueueProgress';
 import { formatCount } from '@/lib/format';
 import { useFileList } from '@/services/files';
 import { useCanEdit, useSectionOfType, useSections } from '@/stores/manifest';
+import { queueDroppedFiles } from '@/uploads/dropped';
 import type { FileInUse } from '@/uploads/fileActions';
 import { openFile } from '@/uploads/openFile';
-import { pickFiles } from '@/uploads/pickFiles';
+import { pickFiles, usePicker } from '@/uploads/pickFiles';
 import { isQueued, useUploads } from '@/uploads/uploads';
 
-const upload = () => void pickFiles({ kind: 'any', max: Infinity, title: 'Upload' });
+const ANY_FILES = { kind: 'any', max: Infinity } as const;
+const upload = () => void pickFiles({ ...ANY_FILES, title: 'Upload' });
 
 export function FilesScreen({ trash = false }: { trash?: boolean }) {
   const section = useSectionOfType('files');
@@ -56,6 +59,10 @@ function FileGrid({ title, trash, canEdit }: { title: string; trash: boolean; ca
   const queued = useQueuedForLibrary();
   const uploading = useUploads(({ all }) => all.some(isQueued));
 
+  const [isFocused, isPicking] = [useIsFocused(), usePicker(({ open }) => open !== undefined)];
+  // An open picker takes them itself.
+  const takesDrops = canEdit && !trash && isFocused && !isPicking;
+
   const narrowed = q !== '' || filter.length > 0;
   const items = gridItems(narrowed || trash ? [] : queued, list.data?.pages);
   const selectable = items.flatMap(({ file }) => (file?.canEdit ? [file] : []));
@@ -64,9 +71,9 @@ function FileGrid({ title, trash, canEdit }: { title: string; trash: boolean; ca
   const selecting = canEdit && selection !== undefined;
   const total = list.data?.pages[0]?.total;
 
-  function open({ id, file }: GridItem) {
-    const photos = items.filter((item) => item.file && isPhoto(item.file)).map((item) => item.id);
-    openFile(id, file ? photos : []);
+  function open({ id }: GridItem) {
+    const { ids, more } = photosOf(list);
+    openFile(id, ids, more);
   }
 
   function tile(item: GridItem) {
@@ -142,7 +149,7 @@ function FileGrid({ title, trash, canEdit }: { title: string; trash: boolean; ca
         }
       />
       <InUseSheet files={inUse} onClose={() => setInUse([])} />
-      {canEdit && !trash && <DropTarget />}
+      {takesDrops && <DropTarget onFiles={(files) => void queueDroppedFiles(files, ANY_FILES)} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { FilePicture } from '@/components/files/FilePicture';
 import { NotEditable } from '@/components/files/NotEditable';
+import { NudgePad } from '@/components/files/NudgePad';
 import { Stage } from '@/components/files/Stage';
 import { useCanEditFile } from '@/components/files/useFileRights';
 import { useUpdateFile } from '@/components/files/useUpdateFile';
@@ -25,7 +26,7 @@ const PREVIEWS = [
   { label: 'Tall', aspectRatio: 0.62 },
 ];
 
-const fraction = (part: number, whole: number) => Math.round(clamp(part / whole, 0, 1) * 100) / 100;
+const fraction = (part: number, whole = 1) => Math.round(clamp(part / whole, 0, 1) * 100) / 100;
 
 export function FocusScreen({ file }: { file: StoredFile }) {
   const canEdit = useCanEditFile(file) && isPhoto(file);
@@ -34,6 +35,7 @@ export function FocusScreen({ file }: { file: StoredFile }) {
   if (!canEdit) return <NotEditable title={TITLE} />;
 
   const { x, y } = focalPoint ?? CENTRE;
+  const inWords = `${Math.round(x * 100)}% across and ${Math.round(y * 100)}% down`;
   const picture = { id: file.id, file: { ...file, focalPoint }, upload: undefined };
   const save = async () => (await update.run({ focalPoint })) && goBack(`/file/${file.id}`);
 
@@ -58,12 +60,7 @@ export function FocusScreen({ file }: { file: StoredFile }) {
             setFocalPoint({ x: fraction(touch.x, size.width), y: fraction(touch.y, size.height) });
           return (
             <GestureDetector gesture={Gesture.Pan().runOnJS(true).minDistance(0).onBegin(place).onUpdate(place)}>
-              <View
-                accessible
-                role="img"
-                aria-label={`Focal point, ${Math.round(x * 100)}% across and ${Math.round(y * 100)}% down`}
-                style={size}
-              >
+              <View accessible role="img" aria-label={`Focal point, ${inWords}`} style={size}>
                 <FilePicture {...picture} style={styles.photo} />
                 <View style={[styles.mark, { left: x * size.width - MARK / 2, top: y * size.height - MARK / 2 }]} />
               </View>
@@ -71,6 +68,11 @@ export function FocusScreen({ file }: { file: StoredFile }) {
           );
         }}
       </Stage>
+      <NudgePad
+        action="move"
+        status={inWords}
+        onNudge={(dx, dy) => setFocalPoint({ x: fraction(x + dx), y: fraction(y + dy) })}
+      />
       <View style={styles.previews}>
         {PREVIEWS.map(({ label, aspectRatio }) => (
           <View key={label} style={styles.preview}>

@@ -53,9 +53,11 @@ export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProp
     y.set(animated ? withTiming(nextY, easeOut.large) : nextY);
   }
 
-  const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    zoomTo(scale.get() * scaleChange, focalX, focalY, false);
-  });
+  const pinch = Gesture.Pinch()
+    .withTestId('pinch')
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      zoomTo(scale.get() * scaleChange, focalX, focalY, false);
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(space.xl)

@@ -55,6 +55,20 @@ export function resized(area: Area, corner: Corner, dx: number, dy: number, rati
   };
 }
 
+/** Moves the bottom right corner. At the photo's edge the area grows the other way instead. */
+export function grown(area: Area, dx: number, dy: number, ratio?: number): Area {
+  // With a fixed shape, either side takes the other along.
+  const [across, down] = ratio ? [dx + dy * ratio, dy + dx / ratio] : [dx, dy];
+  const lacking = (end: number) => -Math.max(end - 1, 0);
+  const withRoom = moved(area, lacking(area.x + area.width + across), lacking(area.y + area.height + down));
+  return resized(withRoom, { x: 'right', y: 'bottom' }, across, down, ratio);
+}
+
+export function areaInWords({ x, y, width, height }: Area, photo: Size): string {
+  const size = `${Math.round(photo.width * width)} × ${Math.round(photo.height * height)} px`;
+  return `${size}, left ${Math.round(photo.width * x)}, top ${Math.round(photo.height * y)}`;
+}
+
 export const isSameCrop = (a: Crop, b: Crop): boolean =>
   a.rotate === b.rotate &&
   (['x', 'y', 'width', 'height'] as const).every((key) => Math.abs(a.area[key] - b.area[key]) < 1e-4);

@@ -1,7 +1,7 @@
 import { cropSchema, type Crop } from '@cms/contract/files';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { isSameCrop, moved, resized, shaped, turned, WHOLE } from './cropArea';
+import { grown, isSameCrop, moved, resized, shaped, turned, WHOLE } from './cropArea';
 import { indexAfterSwipe, withinStage, zoomedAbout } from './zoom';
 
 const shift = fc.double({ min: -2, max: 2, noNaN: true });
@@ -34,6 +34,25 @@ test('a chosen shape holds through every drag', () => {
       }
     }),
     { seed: 1, numRuns: 300 },
+  );
+});
+
+test('steps keep a crop valid and its shape, and can always win the whole photo back', () => {
+  const step = fc.constantFrom([0.05, 0], [-0.05, 0], [0, 0.05], [0, -0.05]);
+  const shape = fc.option(fc.double({ min: 0.2, max: 5, noNaN: true }), { nil: undefined });
+  fc.assert(
+    fc.property(shape, fc.array(fc.tuple(step, fc.boolean()), { size: 'medium' }), (ratio, steps) => {
+      const largest = ratio ? shaped(WHOLE, ratio) : WHOLE;
+      let area = largest;
+      for (const [[dx, dy], moves] of steps) {
+        area = moves ? moved(area, dx, dy) : grown(area, dx, dy, ratio);
+        expect(cropSchema.safeParse({ area }).error).toBeUndefined();
+        if (ratio) expect(area.width / area.height).toBeCloseTo(ratio);
+      }
+      for (let press = 0; press < 20; press++) area = grown(grown(area, 0.05, 0, ratio), 0, 0.05, ratio);
+      expect(area).toMatchObject({ width: expect.closeTo(largest.width), height: expect.closeTo(largest.height) });
+    }),
+    { seed: 1, numRuns: 200 },
   );
 });
 

@@ -1,18 +1,19 @@
-import { useIsFocused } from 'expo-router';
 import { View } from 'react-native';
-import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 import { useDroppedFiles } from '@/uploads/dropped';
 
-/** In a browser, uploads what is dropped or pasted on the screen. It shows only under a drag. */
-export function DropTarget() {
+/** In a browser, takes what is dropped or pasted on the screen. It shows only under a drag. */
+export function DropTarget({ onFiles }: { onFiles: (files: File[]) => void }) {
   const styles = useStyles();
-  const dragging = useDroppedFiles(useIsFocused() ? { kind: 'any', max: Infinity } : undefined);
+  const dragging = useDroppedFiles(onFiles);
   if (!dragging) return null;
   return (
     <View style={styles.cover}>
-      <EmptyState icon="cloud-upload-outline" title="Drop to upload" message="Photos and PDF documents" />
+      <Icon name="cloud-upload-outline" size={48} tone="accent" />
+      <Text variant="heading">Drop to upload</Text>
     </View>
   );
 }
@@ -22,6 +23,9 @@ const useStyles = makeStyles((colors) => ({
     position: 'absolute',
     inset: space.sm,
     zIndex: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
     pointerEvents: 'none',
     borderWidth: 2,
     borderStyle: 'dashed',

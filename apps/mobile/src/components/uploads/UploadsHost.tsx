@@ -3,6 +3,7 @@ import type { IconName } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { SheetItem, SheetItems } from '@/components/SheetItem';
 import { AccessCard, deniedAccess } from '@/components/uploads/AccessCard';
+import { DropTarget } from '@/components/uploads/DropTarget';
 import { FilesChooser } from '@/components/uploads/FilesChooser';
 import { QueueSheet } from '@/components/uploads/QueueSheet';
 import { useUserId } from '@/stores/session';
@@ -38,9 +39,11 @@ export function UploadsHost() {
               <SheetItem key={source} {...SOURCES[source]} onPress={() => open.answer(source)} />
             ))}
         </SheetItems>
+        {open?.step === 'source' && open.drop && <DropTarget onFiles={open.drop} />}
       </Sheet>
       <Sheet open={open?.step === 'files'} onClose={close} title="Choose from Files">
         {open?.step === 'files' && <FilesChooser options={open.options} onChoose={open.answer} />}
+        {open?.step === 'files' && <DropTarget onFiles={open.drop} />}
       </Sheet>
       <Sheet
         open={open?.step === 'denied'}
