@@ -168,8 +168,8 @@ test('the focal point and the crop can be set by keyboard alone, and each step i
   await press('Save');
   await expect.poll(() => factsOf(cms, id)).toMatchObject({ focalPoint: { x: 0.4, y: 0.55 } });
 
-  await page.goto(`${cms.url}/app/file/${id}/crop`);
-  await press('Narrower', 'Narrower', 'Shorter', 'Move', 'Move right');
+  await expect(page).toHaveURL(/details$/);
+  await press('Back', 'Crop', 'Narrower', 'Narrower', 'Shorter', 'Move', 'Move right');
   await status('720 × 380 px, left 40, top 0');
   await press('Save');
   await expect.poll(() => factsOf(cms, id)).toMatchObject({ width: 720, height: 380 });

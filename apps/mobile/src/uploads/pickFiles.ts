@@ -37,6 +37,12 @@ function openStep(open?: PickerStep) {
 
 const closeStep = () => usePicker.setState({ open: undefined });
 
+/** A sheet that slides away still listens, so the files go to the step that is open now, and only once. */
+export function dropOnPicker(files: File[]): void {
+  const { open } = usePicker.getState();
+  if (open && 'drop' in open) open.drop?.(files);
+}
+
 registerSessionPart('picker', { onEnd: () => openStep(undefined) });
 
 /** `next` runs inside the tap that chose the source, which a browser's file chooser needs. */

@@ -7,7 +7,7 @@ import { DropTarget } from '@/components/uploads/DropTarget';
 import { FilesChooser } from '@/components/uploads/FilesChooser';
 import { QueueSheet } from '@/components/uploads/QueueSheet';
 import { useUserId } from '@/stores/session';
-import { usePicker } from '@/uploads/pickFiles';
+import { dropOnPicker, usePicker } from '@/uploads/pickFiles';
 import type { Source } from '@/uploads/picking';
 import { recoverPick } from '@/uploads/recoveredPicks';
 import { uploadQueue } from '@/uploads/uploads';
@@ -39,11 +39,11 @@ export function UploadsHost() {
               <SheetItem key={source} {...SOURCES[source]} onPress={() => open.answer(source)} />
             ))}
         </SheetItems>
-        {open?.step === 'source' && open.drop && <DropTarget onFiles={open.drop} />}
+        {open?.step === 'source' && open.drop && <DropTarget onFiles={dropOnPicker} />}
       </Sheet>
       <Sheet open={open?.step === 'files'} onClose={close} title="Choose from Files">
         {open?.step === 'files' && <FilesChooser options={open.options} onChoose={open.answer} />}
-        {open?.step === 'files' && <DropTarget onFiles={open.drop} />}
+        {open?.step === 'files' && <DropTarget onFiles={dropOnPicker} />}
       </Sheet>
       <Sheet
         open={open?.step === 'denied'}
