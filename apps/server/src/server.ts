@@ -74,6 +74,10 @@ export async function buildServer(
   // Response schemas give the handlers their types and OpenAPI its text; parsing each answer again would only cost time.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(replyWithProblem);
+  // Fastify would hang up on a caller who is still sending, and who would then never read the refusal.
+  app.addHook('onError', async (_request, reply, { code }) => {
+    if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') reply.removeHeader('connection');
+  });
   app.setNotFoundHandler((request, reply) => replyWithProblem(notFound('address'), request, reply));
 
   const headers = settings.publicUrl.startsWith('https:')

@@ -97,6 +97,28 @@ export async function addMailboxes(admin) {
   await admin.put(`/mailboxes/${(await add('old')).id}/status`, { status: 'suspended' });
 }
 
+/** Leaves an answered ticket with a screenshot, a closed one, a read and an unread announcement, and a device. */
+export async function addSupport({ editor, staff }, sections) {
+  await editor.post('/devices', { pushToken: randomUUID(), platform: 'android' });
+  const shot = await editor.upload(await photo({ width: 24, height: 40 }), 'shot.jpg', `?section=${sections.support}`);
+  const ticket = await editor.post('/tickets', { subject: 'The map is gone', text: '¿Why?', attachmentIds: [shot.id] });
+  await staff.put(`/tickets/${ticket.id}/read`);
+  await staff.post(`/tickets/${ticket.id}/messages`, { text: 'It is\nback' });
+  const closed = await editor.post('/tickets', { subject: 'Never mind', text: 'Found it' });
+  await editor.put(`/tickets/${closed.id}`, { status: 'closed' });
+
+  const announce = (title) => staff.post('/announcements', { title, body: 'On Sunday, from 3:00' });
+  await editor.put(`/announcements/${(await announce('Maintenance')).id}/read`);
+  await announce('A new version');
+  return { tickets: [ticket.id, closed.id], screenshot: shot.id };
+}
+
+export async function addChat({ admin, editor }) {
+  await admin.put('/consent', { aiConsent: 'refused' });
+  await editor.put('/consent', { aiConsent: 'granted' });
+  for (const text of ['How do I take a cake order?', 'Zyzzyva?']) await editor.post('/assistant/messages', { text });
+}
+
 export async function addVisits(url: string) {
   for (const visit of [{ path: '/' }, { path: '/news/open' }, { path: '/news/open', seconds: 42 }])
     await insisting(url).post('/public/bakery/visits', visit, { 'user-agent': PHONE });

@@ -1,9 +1,10 @@
 const under = (prefix: string, ends: string[]) => ends.map((end) => prefix + end);
 
 /** Every read whose answer a later release must repeat, by who asks. */
-export function questionsAbout({ sections, files, records, users }): Record<string, string[]> {
+export function questionsAbout({ sections, files, records, users, support }): Record<string, string[]> {
   const lists = ['news', 'products', 'texts', 'orders'].map((key) => `/sections/${sections[key]}`);
   const [news, , , orders] = lists;
+  const tickets = ['/tickets', ...under('/tickets/', support.tickets), `/files/${support.screenshot}`];
   return {
     admin: [
       ...under('/', ['manifest', 'info', 'activity', 'sections', 'users', 'permissions', 'mailboxes', 'stats?days=7']),
@@ -17,8 +18,16 @@ export function questionsAbout({ sections, files, records, users }): Record<stri
         under(`/files/${id}`, ['?trash=true', '?trash=true&version=1', '/versions', '/usage']),
       ),
     ],
-    editor: ['/manifest', '/users', `/records/${records.news}/pending`, `/files/${files.private}/info`],
-    staff: ['/manifest'],
+    editor: [
+      '/manifest',
+      '/users',
+      `/records/${records.news}/pending`,
+      `/files/${files.private}/info`,
+      ...tickets,
+      '/announcements',
+      '/assistant/messages',
+    ],
+    staff: ['/manifest', ...tickets],
     visitor: [
       ...under('/public/bakery/', ['news', 'news/open', 'news/we-open', 'news/a-draft', 'products', 'texts', 'orders']),
       ...under('/public/bakery/media/', [files.cover, files.menu, files.private]),

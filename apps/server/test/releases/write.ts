@@ -16,9 +16,6 @@ import { countRows, essenceOf, FIXTURES, PUBLIC_URL } from './fixture.ts';
 import * as history from './history.ts';
 import { questionsAbout } from './questions.ts';
 
-/** Tables that a real installation leaves empty. */
-const UNUSED = ['fileAttachments', 'meta'];
-
 const release = process.argv[2] ?? JSON.parse(readFileSync('package.json', 'utf8')).version;
 const target = join(FIXTURES, release);
 if (existsSync(target))
@@ -54,14 +51,20 @@ async function use(url: string, webhookUrl: string) {
   await admin.put('/info', { company: { phone: '+34 925 000 000' } });
 
   const people = await history.addPeople(url, admin, sections);
-  const clients = { admin, editor: history.insisting(url, people.editor.access_token) };
+  const clients = {
+    admin,
+    editor: history.insisting(url, people.editor.access_token),
+    staff: history.insisting(url, staff.access_token),
+  };
   const files = await history.addFiles(admin, sections);
   const records = await history.addRecords(clients, sections, files);
   await history.addMailboxes(admin);
   await history.addVisits(url);
+  const support = await history.addSupport(clients, sections);
+  await history.addChat(clients);
 
   const accounts = { admin: zoe, editor: people.editor, staff };
-  const questions = questionsAbout({ sections, files, records, users: (await admin.get('/users')).items });
+  const questions = questionsAbout({ sections, files, records, support, users: (await admin.get('/users')).items });
   const answers = {};
   for (const [who, paths] of Object.entries(questions)) {
     const client = apiClient(url, accounts[who] && (() => accounts[who].access_token));
@@ -84,7 +87,7 @@ try {
   await server.stop();
 
   const rows = await countRows(db.read, Object.keys(migrations));
-  const empty = Object.keys(rows).filter((table) => rows[table] === 0 && !UNUSED.includes(table));
+  const empty = Object.keys(rows).filter((table) => rows[table] === 0);
   if (empty.length > 0) throw new Error(`The fixture leaves ${empty.join(', ')} empty. Add to history.ts`);
   await db.close();
 
