@@ -34,6 +34,7 @@ test('Acceptance check 9: a staff reply arrives as a push, which opens the threa
   await choose(page, 'Add screenshot', [await screenshot()]);
   await expect(button(page, 'Remove Screenshot.jpg')).toBeVisible();
   await button(page, 'Send').click();
+  await expect(button(page, 'Close ticket')).toBeVisible();
   await expect(shown(page, 'The <b>contact</b> page shows a grey box')).toBeVisible();
   await button(page, 'Back').click();
   await tab(page, 'Home').click();
@@ -48,7 +49,7 @@ test('Acceptance check 9: a staff reply arrives as a push, which opens the threa
 
   await expect(shown(page, 'New reply: The map is gone')).toBeVisible();
   await expect(tab(page, 'Support, 1 unread')).toBeVisible();
-  await expect(button(page, 'Support, 1 unread')).toBeVisible();
+  await expect(button(page, 'Support, New reply, 1 unread')).toBeVisible();
   await button(page, 'Open').click();
   await expect(shown(page, 'It is back')).toBeVisible();
   await expect(shown(page, 'Answered')).toBeVisible();
@@ -90,11 +91,14 @@ test('A half-written ticket survives a reload and a lost answer, waits for its a
   Object.assign(cms.faults, { only: /^POST \/tickets$/, loseReplies: 1 });
   await button(page, 'Send').click();
   await expect(shown(page, 'Waiting for the attachments')).toBeVisible();
+  // Leaving does not take Send back.
+  await button(page, 'Back').click();
   expect(await rows(cms, 'tickets')).toEqual([]);
   release();
   await expect(shown(page, 'Connect to save changes')).toBeVisible();
 
-  await page.reload();
+  await page.goto(`${cms.url}/app/support`);
+  await button(page, 'Continue your new ticket').click();
   await expect(textbox(page, 'Subject')).toHaveValue('Prices');
   await button(page, 'Send').click();
   await expect(button(page, 'Close ticket')).toBeVisible();
@@ -130,7 +134,7 @@ test('A reply is kept while staff close the ticket, and goes after Reopen', asyn
   await reply(cms, { id });
   await expect(shown(page, 'It is back')).toBeVisible();
   await expect.poll(async () => (await cms.as('editor').get('/tickets')).body.unread).toBe(0);
-  await expect(page.getByText('New reply')).toHaveCount(0);
+  await expect(page.getByText('New reply:')).toHaveCount(0);
   await button(page, 'Close ticket').click();
   await expect(button(desk, 'Reopen')).toBeVisible();
 });
@@ -163,7 +167,7 @@ test('What was missed arrives at the next start, a toggle silences its kind but 
   await page.goto(`${cms.url}/app/settings`);
   await expect(shown(page, 'Announcement: Maintenance')).toBeVisible();
   await expect(tab(page, 'Support, 1 unread')).toBeVisible();
-  await expect(page.getByText('New reply')).toHaveCount(0);
+  await expect(page.getByText('New reply:')).toHaveCount(0);
   await button(page, 'Open').click();
   await expect(shown(page, 'On Sunday night')).toBeVisible();
   await expect.poll(async () => (await cms.as('editor').get('/announcements')).body.unread).toBe(0);
@@ -203,4 +207,41 @@ test('Seven tabs share one stream, all their badges follow, and another takes ov
   await Promise.all(others.map((other) => other.close()));
   await reply(cms, tickets[1]);
   await expect(tab(page, 'Support, 2 unread')).toBeVisible();
+});
+
+test("Away from the page a push is the browser's notification, and its thread can be read again offline", async ({
+  cms,
+  page,
+  context,
+  signIn,
+}) => {
+  await page.addInitScript(() => {
+    document.hasFocus = () => false;
+    const Recorded = class {
+      static permission = 'granted';
+      close() {}
+      constructor(title, { body }) {
+        Reflect.set(window, 'raised', Object.assign(this, { title, body }));
+      }
+    };
+    Reflect.set(window, 'Notification', Recorded);
+  });
+  const ticket = await openTicket(cms);
+  await signIn('editor');
+  await expect.poll(() => rows(cms, 'devices')).toHaveLength(1);
+  await reply(cms, ticket);
+  await expect.poll(() => page.evaluate('window.raised?.body')).toBe('It is back');
+  await page.evaluate('window.raised.onclick()');
+  await expect(shown(page, 'It is back')).toBeVisible();
+  await button(page, 'Back').click();
+  await tab(page, 'Support').click();
+  await expect(button(page, 'New ticket')).toBeVisible();
+
+  await context.setOffline(true);
+  await button(page, /^The map is gone/).click();
+  await expect(shown(page, 'It is back')).toBeVisible();
+  await textbox(page, 'Reply').fill('Thanks');
+  await button(page, 'Send').click();
+  await expect(shown(page, 'Connect to save changes')).toBeVisible();
+  await expect(textbox(page, 'Reply')).toHaveValue('Thanks');
 });

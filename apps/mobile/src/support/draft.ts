@@ -17,6 +17,9 @@ export const blankDraft = (id: string): MessageDraft => ({ id, subject: '', text
 
 const words = ({ subject, text, attachmentIds }: MessageDraft) => [subject.trim(), text.trim(), ...attachmentIds];
 
+export const sameWords = (one: MessageDraft, other: MessageDraft) =>
+  JSON.stringify(words(one)) === JSON.stringify(words(other));
+
 export const isBlank = (draft: MessageDraft) => words(draft).every((word) => word === '');
 
 /** Puts text under what is already written, unless it is there. */
@@ -28,5 +31,5 @@ export function withText(draft: MessageDraft, text: string): MessageDraft {
 /** What is left of a draft once the server has `sent`: nothing, or what was changed since, under an id that is free. */
 export function afterSending(draft: MessageDraft, sent: MessageDraft, freeId: string): MessageDraft {
   if (draft.id !== sent.id) return draft;
-  return JSON.stringify(words(draft)) === JSON.stringify(words(sent)) ? blankDraft(freeId) : { ...draft, id: freeId };
+  return sameWords(draft, sent) ? blankDraft(freeId) : { ...draft, id: freeId };
 }

@@ -47,6 +47,8 @@ export function changeDraft(key: string, change: (draft: MessageDraft) => Messag
   );
 }
 
+export const currentDraft = (key: string) => useOpenDrafts.getState()[key];
+
 export const editDraft = (key: string, words: Partial<Pick<MessageDraft, 'subject' | 'text'>>) =>
   changeDraft(key, (draft) => ({ ...draft, ...words }));
 

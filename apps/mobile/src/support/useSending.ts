@@ -6,8 +6,8 @@ import { problemOf } from '@/services/problem';
 import { refreshSupport } from '@/services/support';
 import { reportWriteFailure, requireOnline } from '@/services/useWrite';
 import { UploadError, waitForUploads } from '@/uploads/uploads';
-import type { MessageDraft } from './draft';
-import { changeDraft, noteSent } from './drafts';
+import { sameWords, type MessageDraft } from './draft';
+import { changeDraft, currentDraft, noteSent } from './drafts';
 
 const SENT_EARLIER = 'An earlier version of this had already arrived. Send again to add this one too';
 
@@ -35,21 +35,29 @@ function explain(error: unknown, key: string): void {
   toast(SENT_EARLIER);
 }
 
-/** Sends a draft once its attachments have arrived. The draft goes only when the server has it. */
+/** Sends a draft once its attachments have arrived, even if the screen is left meanwhile. The draft goes only when the server has it. */
 export function useSending<Body>({ key, draft, checked, send, agreed, onSent }: Sending<Body>) {
   const [stage, setStage] = useState<'writing' | 'uploading' | 'sending'>('writing');
   const [faulted, setFaulted] = useState(false);
   const attempt = useRef<AbortController>(undefined);
-  useEffect(() => () => attempt.current?.abort(), []);
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   async function deliver(body: Body, signal: AbortSignal) {
     if (agreed && !(await agreed())) return;
     setStage(draft.attachmentIds.length > 0 ? 'uploading' : 'sending');
     await waitForUploads(draft.attachmentIds, signal);
+    // It was taken up again during the wait, in another tab or after the screen was left.
+    const now = currentDraft(key);
+    if (!now || !sameWords(now, draft)) return;
     setStage('sending');
     await send(body);
     noteSent(key, draft);
-    if (!signal.aborted) onSent?.();
+    if (onScreen.current) onSent?.();
+    else toast('Your message was sent', { tone: 'success' });
   }
 
   async function submit() {

@@ -40,14 +40,10 @@ export function TileGroups({ groups }: { groups: { label: string; tiles: HomeTil
 
 function Tile({ label, caption, href, unread = 0, ...look }: HomeTile) {
   const styles = useStyles();
+  const name = unread > 0 ? `${label}, ${caption}, ${unread} unread` : `${label}, ${caption}`;
   return (
-    <Touchable label={`${label}, ${caption}`} onPress={() => router.navigate(href)} style={styles.tile}>
-      <View>
-        <IconWell name={sectionIcon(look)} />
-        <View style={styles.badge}>
-          <CountBadge count={unread} />
-        </View>
-      </View>
+    <Touchable label={name} onPress={() => router.navigate(href)} style={styles.tile}>
+      <IconWell name={sectionIcon(look)} />
       <View style={styles.words}>
         <Text variant="row" numberOfLines={2}>
           {label}
@@ -55,6 +51,9 @@ function Tile({ label, caption, href, unread = 0, ...look }: HomeTile) {
         <Text variant="label" weight="400" tone={unread > 0 ? 'accentText' : 'supporting'} numberOfLines={1}>
           {caption}
         </Text>
+      </View>
+      <View style={styles.badge}>
+        <CountBadge count={unread} />
       </View>
     </Touchable>
   );
@@ -77,6 +76,6 @@ const useStyles = makeStyles((colors) => ({
     paddingLeft: space.md,
     padding: space.sm,
   },
-  badge: { position: 'absolute', top: -6, right: -6 },
+  badge: { position: 'absolute', top: '50%', left: 36, marginTop: -24 },
   words: { flex: 1, gap: 2 },
 }));

@@ -18,7 +18,7 @@ test('Groups keep their order, and a type that the app does not know opens as da
     ['Support', 'Help', 'Assistant'],
   ]);
   expect(groups[0].tiles[0].href).toBe('/data/rota-id');
-  expect(groups[2].tiles[0]).toMatchObject({ unread: 2, caption: '2 unread' });
+  expect(groups[2].tiles[0]).toMatchObject({ unread: 2, caption: 'New replies' });
 });
 
 test('Administrators get Users everywhere, and Sections on the web panel only', () => {

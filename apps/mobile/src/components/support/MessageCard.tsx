@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { formatWhen } from '@/lib/format';
 import { useUser } from '@/stores/manifest';
-import { cardSurface } from '@/theme/surfaces';
+import { cardSurface, hairline } from '@/theme/surfaces';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 import { openFile } from '@/uploads/openFile';
@@ -61,6 +61,6 @@ const useStyles = makeStyles((colors) => ({
   theirs: { ...cardSurface(colors), borderRadius: radius.lg, borderTopLeftRadius: radius.sm },
   photos: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   photosRight: { justifyContent: 'flex-end' },
-  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.md },
+  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.md, borderWidth: hairline, borderColor: colors.floatingEdge },
   document: { width: 320, maxWidth: '100%' },
 }));

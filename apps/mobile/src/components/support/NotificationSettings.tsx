@@ -35,7 +35,7 @@ export function NotificationSettings() {
     queryKey: ['notify', 'permission'],
     queryFn: notifier.permission,
   });
-  const outside = onWeb ? 'To hear of replies while you are in another tab' : 'To hear of replies as they arrive';
+  const outside = onWeb ? 'Also when this tab is hidden' : 'To hear of replies as they arrive';
 
   return (
     <Group label="Notifications" note="They arrive while the app is open. What you missed arrives when you open it.">

@@ -21,6 +21,9 @@ import { useMessageDraft } from '@/support/drafts';
 import { useReading } from '@/support/useReading';
 import { space } from '@/theme/tokens';
 
+/** The bar cuts a longer subject off on a phone, so the thread repeats it whole. */
+const CHARACTERS_IN_BAR = 24;
+
 /** Clients and staff share it. */
 export function ThreadScreen({ ticketId }: { ticketId: string }) {
   const query = useThread(ticketId);
@@ -51,7 +54,7 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
   const footer =
     status === 'closed' ? (
       <BottomBar>
-        <Text tone="supporting" style={styles.closed}>
+        <Text tone="supporting" style={styles.fill}>
           {draft && !isBlank(draft) ? 'This ticket is closed. Your unsent reply is kept.' : 'This ticket is closed.'}
         </Text>
         <Button variant="soft" label="Reopen" busy={change.busy} onPress={() => change.run('open')} />
@@ -63,7 +66,7 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
   return (
     <ScrollScreen
       compact
-      title="Ticket"
+      title={subject}
       back={back}
       onRefresh={refreshSupport}
       scrollRef={scroller}
@@ -71,6 +74,9 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
       pinned={
         <View style={styles.status}>
           <TicketStatusBadge status={status} staff={staff} />
+          <Text variant="note" numberOfLines={2} style={styles.fill}>
+            {origin}
+          </Text>
           {staff && <Button variant="text" label="Set status" busy={change.busy} onPress={() => setChoosing(true)} />}
           {!staff && writable && status !== 'closed' && (
             <Button variant="text" label="Close ticket" busy={change.busy} onPress={() => change.run('closed')} />
@@ -78,12 +84,11 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
         </View>
       }
     >
-      <View style={styles.subject}>
-        <Text variant="heading" role="heading" aria-level={2} selectable>
+      {subject.length > CHARACTERS_IN_BAR && (
+        <Text variant="heading" selectable>
           {subject}
         </Text>
-        {origin ? <Text variant="note">{origin}</Text> : null}
-      </View>
+      )}
       {/* A screen that is covered by another measures zero on the web. */}
       <View
         style={styles.messages}
@@ -99,8 +104,7 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
 }
 
 const styles = StyleSheet.create({
-  status: { minHeight: 44, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  subject: { gap: space.xs },
+  status: { minHeight: 44, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   messages: { gap: space.lg },
-  closed: { flex: 1 },
+  fill: { flex: 1 },
 });
