@@ -1,4 +1,5 @@
 import { hash as digest, randomBytes } from 'node:crypto';
+import { normalized } from '@cms/contract/text';
 import { hash, verify } from '@node-rs/argon2';
 
 export const newToken = () => randomBytes(32).toString('base64url');
@@ -7,7 +8,7 @@ export const newToken = () => randomBytes(32).toString('base64url');
 export const hashToken = (token: string) => digest('sha256', token, 'base64url');
 
 // Keyboards differ in how they compose an accented letter.
-export const hashPassword = (password: string) => hash(password.normalize('NFC'));
+export const hashPassword = (password: string) => hash(normalized(password));
 
 let decoyHash: Promise<string> | undefined;
 
@@ -15,5 +16,5 @@ let decoyHash: Promise<string> | undefined;
 export async function passwordMatches(storedHash: string | null | undefined, password: string): Promise<boolean> {
   decoyHash ??= hashPassword(newToken());
   const decoy = await decoyHash;
-  return verify(storedHash ?? decoy, password.normalize('NFC'));
+  return verify(storedHash ?? decoy, normalized(password));
 }

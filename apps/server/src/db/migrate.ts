@@ -10,6 +10,7 @@ import { createStats } from './migrations/0007-stats.ts';
 import { createMailboxes } from './migrations/0008-mailboxes.ts';
 import { createSupport } from './migrations/0009-support.ts';
 import { createAssistant } from './migrations/0010-assistant.ts';
+import { createTallies } from './migrations/0011-tallies.ts';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -23,6 +24,7 @@ export const migrations = {
   '0008-mailboxes': createMailboxes,
   '0009-support': createSupport,
   '0010-assistant': createAssistant,
+  '0011-tallies': createTallies,
 };
 
 /** The migrations that have run. It refuses a database from a newer release. */

@@ -8,6 +8,7 @@ import type { StatsTables } from './migrations/0007-stats.ts';
 import type { MailboxesTables } from './migrations/0008-mailboxes.ts';
 import type { SupportTables } from './migrations/0009-support.ts';
 import type { AssistantTables } from './migrations/0010-assistant.ts';
+import type { TalliesTables } from './migrations/0011-tallies.ts';
 
 export interface Tables
   extends
@@ -20,6 +21,7 @@ export interface Tables
     StatsTables,
     MailboxesTables,
     SupportTables,
-    AssistantTables {
+    AssistantTables,
+    TalliesTables {
   migrations: { name: string; at: string };
 }

@@ -18,7 +18,7 @@ const definitionOf = ({ label, icon, schema, listColumns, content }: SectionDefi
 /** What a section's index, words and file references depend on. */
 const derivationOf = (section: SectionDefinition) =>
   JSON.stringify([
-    slotsOf(section).map(({ key }) => key),
+    slotsOf(section).map(({ key, tallied }) => [key, tallied]),
     fieldsOf(section).map(({ key, type, relationSection }) => [key, type, relationSection]),
   ]);
 

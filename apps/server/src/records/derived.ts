@@ -1,5 +1,4 @@
 import { liveFrom } from '@cms/contract/content';
-import { limits } from '@cms/contract/limits';
 import { fieldsOf } from '@cms/contract/sections';
 import { valueAt, type Values } from '@cms/contract/values';
 import { sql } from 'kysely';
@@ -10,10 +9,10 @@ import { setReferences, type FileUse } from '../files/references.ts';
 import { fileIdsIn, textOfHtml } from '../html/read.ts';
 import type { StoredSection } from '../projects/sections.ts';
 import { wordsToIndex } from '../search/words.ts';
-import { POSITION, slotsOf, sortKey } from './slots.ts';
+import { POSITION, SLOTS, slotsOf, sortKey } from './slots.ts';
 import { parseRow, type RecordRow } from './stored.ts';
+import { moveTally } from './tallies.ts';
 
-const SLOTS = Array.from({ length: limits.indexSlots }, (_, index): Slot => `s${index}`);
 const REBUILD_BATCH = 200;
 
 export function fileUses(section: StoredSection, values: Values): FileUse[] {
@@ -86,7 +85,7 @@ async function updateWords(trx: Queries, sectionSeq: number, seq: number, textBe
 }
 
 /**
- * Brings what is derived from a record up to date: its index row, its words and its file references.
+ * Brings what is derived from a record up to date: its index row, its tally, its words and its file references.
  * `before` is the record as it was last derived; a record in the trash has nothing derived.
  */
 export async function derive(
@@ -97,9 +96,10 @@ export async function derive(
 ): Promise<void> {
   const [was, is] = [before, record].map((state) => (state && !state.deletedAt ? state : undefined));
 
-  const row = is && indexRow(section, is);
+  const [oldRow, row] = [was, is].map((state) => state && indexRow(section, state));
   if (!row) await trx.deleteFrom('recordIndex').where('seq', '=', record.seq).execute();
-  else if (!was || JSON.stringify(indexRow(section, was)) !== JSON.stringify(row)) await upsertIndexRow(trx, row);
+  else if (SLOTS.some((slot) => oldRow?.[slot] !== row[slot])) await upsertIndexRow(trx, row);
+  await moveTally(trx, section, oldRow, row);
 
   const textOf = (state?: RecordRow) => (state ? searchedText(section, state.values) : '');
   await updateWords(trx, section.seq, record.seq, textOf(was), textOf(is));
@@ -119,7 +119,8 @@ export async function derive(
 
 /** Derives everything anew, after a section's definition changed. Stored values are not touched. */
 export async function rebuildSection(trx: Queries, section: StoredSection): Promise<void> {
-  await trx.deleteFrom('recordWords').where('sectionSeq', '=', section.seq).execute();
+  for (const table of ['recordWords', 'recordTallies'] as const)
+    await trx.deleteFrom(table).where('sectionSeq', '=', section.seq).execute();
   await trx.deleteFrom('fileReferences').where('sectionId', '=', section.id).where('pendingOf', '=', '').execute();
   for (let after = 0; ;) {
     const rows = await trx

@@ -1,25 +1,18 @@
-import { limits } from '@cms/contract/limits';
 import type { Page } from '@cms/contract/paging';
 import type { RecordQuery, StoredRecord } from '@cms/contract/records';
 import { fieldsOf } from '@cms/contract/sections';
-import { sql, type Compilable } from 'kysely';
-import { countAll, jsonRows, type Db } from '../db/db.ts';
-import { onPage } from '../db/paging.ts';
+import { sql } from 'kysely';
+import { jsonRows, type Db } from '../db/db.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Member } from '../projects/member.ts';
 import type { StoredSection } from '../projects/sections.ts';
-import { afterPrefix, wordsToFind } from '../search/words.ts';
-import { filterConditions, requireSlot } from './filters.ts';
+import { wordsToFind } from '../search/words.ts';
+import { parseFilters, requireSlot } from './filters.ts';
+import { searchIndex } from './indexSearch.ts';
 import { presentRecords } from './present.ts';
 import { POSITION } from './slots.ts';
 import { parseRow, requireRecordSection, type RecordRow } from './stored.ts';
 
-/** Up to this many rows, a query is done sooner than it is handed to a worker. */
-const FEW_ROWS = 3000;
-
-const selectCount = prepared((read, { seq }: { seq: number }) =>
-  read.selectFrom('sections').select('recordCount').where('seq', '=', seq),
-);
 const selectRecords = prepared((read, { seqs }: { seqs: string }) =>
   read
     .selectFrom('records')
@@ -42,38 +35,18 @@ export async function findRecords(
   { page, q = '', filter, sort }: Pick<RecordQuery, 'page' | 'q' | 'filter' | 'sort'>,
   timeZone: string,
 ): Promise<Page<RecordRow>> {
-  const { direction, slot } = orderOf(section, sort);
-  const conditions = filterConditions(section, filter, timeZone);
-  const words = wordsToFind(q);
-  if (q.trim() && words.length === 0) return { items: [], total: 0, page };
+  const wanted = {
+    order: orderOf(section, sort),
+    filters: parseFilters(section, filter, timeZone),
+    words: wordsToFind(q),
+    page,
+  };
+  if (q.trim() && wanted.words.length === 0) return { items: [], total: 0, page };
 
-  let matching = db.read.selectFrom('recordIndex').where('sectionSeq', '=', section.seq);
-  for (const condition of conditions) matching = matching.where(condition);
-  for (const word of words) {
-    const holders = db.read
-      .selectFrom('recordWords')
-      .select('seq')
-      .where('sectionSeq', '=', section.seq)
-      .where('word', '>=', word)
-      .where('word', '<', afterPrefix(word));
-    matching = matching.where('seq', 'in', holders);
-  }
-  // The slot's index is partial, so the query has to say what it covers.
-  const sorted = slot ? matching.where(sql.ref(slot), 'is not', null).orderBy(sql.ref(slot), direction) : matching;
-
-  const size = (await selectCount(db.read, { seq: section.seq }))[0]?.recordCount ?? 0;
-  const narrowed = conditions.length + words.length > 0;
-  const wide = (narrowed ? size : page * limits.pageSize) > FEW_ROWS;
-  const run = async <Row>(query: Compilable<Row>) => (wide ? db.scan(query) : (await db.read.executeQuery(query)).rows);
-  const [found, counted] = await Promise.all([
-    run(sorted.select('seq').orderBy('seq', direction).$call(onPage(page))),
-    narrowed ? run(matching.select(countAll)) : [],
-  ]);
-
-  const seqs = found.map((row) => row.seq);
+  const { seqs, total } = await searchIndex(db, section, wanted);
   const rows = await selectRecords(db.read, { seqs: JSON.stringify(seqs) });
   const items = rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq)).map(parseRow);
-  return { items, total: counted[0]?.total ?? size, page };
+  return { items, total, page };
 }
 
 export async function listRecords(

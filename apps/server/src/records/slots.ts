@@ -1,14 +1,19 @@
 import { hash } from 'node:crypto';
 import type { Field } from '@cms/contract/fields';
+import { limits } from '@cms/contract/limits';
 import { fieldsOf, type Section } from '@cms/contract/sections';
 import { fold } from '@cms/contract/text';
 import type { Slot } from '../db/migrations/0003-records.ts';
 
 const KEY_CHARACTERS = 64;
+/** Fields of these types have few different values. More than six together would have few records in common. */
+const [TALLIED_TYPES, MOST_TALLIED] = [['select', 'bool', 'date'], 6];
 export const POSITION = '#position';
+export const SLOTS = Array.from({ length: limits.indexSlots }, (_, index): Slot => `s${index}`);
 
 type Shape = Pick<Section, 'schema' | 'content' | 'listColumns'>;
-export type SlotField = Pick<Field, 'key' | 'type' | 'options'> & { slot: Slot };
+/** The field is without its limits, since a filter may ask for any value. */
+export type SlotField = Field & { slot: Slot; tallied: boolean };
 
 const slotCache = new WeakMap<Shape, SlotField[]>();
 
@@ -20,8 +25,18 @@ export function slotsOf(section: Shape): SlotField[] {
     const fields = fieldsOf(section).filter(
       ({ key, type, filterable }) => type !== 'richtext' && (filterable || listed.includes(key)),
     );
-    const all = section.content?.ordered ? [...fields, { key: POSITION, type: 'number' }] : fields;
-    slots = all.map((field, index) => ({ ...field, slot: `s${index}` }));
+    const all: Pick<Field, 'key' | 'type' | 'options'>[] = section.content?.ordered
+      ? [...fields, { key: POSITION, type: 'number' }]
+      : fields;
+    // Content is filtered by the moment of asking too, which no tally can hold.
+    const tallied = (section.content ? [] : fields)
+      .filter(({ type, filterable }) => filterable && TALLIED_TYPES.includes(type))
+      .slice(0, MOST_TALLIED);
+    slots = all.map(({ key, type, options }, index) => ({
+      ...{ key, label: key, type, options, required: false, filterable: true },
+      slot: `s${index}`,
+      tallied: tallied.some((field) => field.key === key),
+    }));
     slotCache.set(section, slots);
   }
   return slots;
