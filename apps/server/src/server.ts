@@ -10,6 +10,7 @@ import { deliveryRoutes } from './delivery/routes.ts';
 import { fileRoutes } from './files/routes.ts';
 import { cleanLongTextsAhead } from './html/ahead.ts';
 import type { App, Routes } from './http/app.ts';
+import { compressAnswers } from './http/compression.ts';
 import { describeRoutes } from './http/openapi.ts';
 import { panelRoutes } from './http/panel.ts';
 import { replyWithProblem } from './http/problems.ts';
@@ -96,6 +97,7 @@ export async function buildServer(
   await options.extras?.(app);
   await guardRoutes(app, services);
   cleanLongTextsAhead(app);
+  compressAnswers(app);
   await describeRoutes(app);
   app.get(
     '/health',

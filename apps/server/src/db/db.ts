@@ -37,6 +37,11 @@ export function jsonRows(queries: Queries, json: string) {
   return engineOf(queries) === 'postgres' ? sql`json_array_elements_text(${json}::json)` : sql`json_each(${json})`;
 }
 
+/** A JSON array of whole numbers as a subquery for `in`. */
+export function jsonNumbers(queries: Queries, json: string) {
+  return sql<number>`(select cast(value as integer) from ${jsonRows(queries, json)})`;
+}
+
 /** Any number of strings as a subquery for `in`. It takes one parameter, so the statement is prepared once. */
 export function listOf(queries: Queries, values: Iterable<string>) {
   return sql<string>`(select value from ${jsonRows(queries, JSON.stringify([...values]))})`;
@@ -48,6 +53,14 @@ export function nextSeq(table: keyof Tables) {
 }
 
 export const countAll = sql<number>`count(*)`.as('total');
+
+/** Up to this many rows, a query is done sooner than it is handed to a worker. */
+const FEW_ROWS = 3000;
+
+/** Reads on the event loop, or off it if the query may visit many rows. */
+export async function readRows<Row>(db: Db, query: Compilable<Row>, mostRowsVisited: number): Promise<Row[]> {
+  return mostRowsVisited > FEW_ROWS ? db.scan(query) : (await db.read.executeQuery(query)).rows;
+}
 
 export function timestamp(fromNowMs = 0): string {
   return new Date(Date.now() + fromNowMs).toISOString();

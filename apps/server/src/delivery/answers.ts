@@ -1,19 +1,11 @@
 import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
+import { acceptedEncoding, encoders, type Encoding } from '../http/compression.ts';
 import type { Edition } from './editions.ts';
 
 const CACHE_BYTES = 32 * 1024 * 1024;
 const WORTH_COMPRESSING_BYTES = 1024;
-
-const encoders = {
-  // Brotli's default quality takes a second for each megabyte.
-  br: (bytes: Buffer) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } }),
-  gzip: promisify(gzip),
-};
-type Encoding = keyof typeof encoders;
 
 export interface Answer {
   type: string;
@@ -49,11 +41,6 @@ export function createAnswerCache() {
     cache.set(key, await built);
     return built;
   };
-}
-
-function acceptedEncoding(header = ''): Encoding | undefined {
-  if (/\bbr\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(header)) return 'br';
-  return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(header) ? 'gzip' : undefined;
 }
 
 /** Anyone may keep a copy, but must ask again before using it. */

@@ -1,14 +1,21 @@
 import type { FileQuery, StoredFile } from '@cms/contract/files';
 import type { Page } from '@cms/contract/paging';
 import { fold, tidy } from '@cms/contract/text';
-import { sql, type Compilable } from 'kysely';
-import { countAll, listOf, timestamp, type Queries } from '../db/db.ts';
+import { sql } from 'kysely';
+import { countAll, jsonNumbers, readRows, timestamp, type Queries } from '../db/db.ts';
+import { inOrderOf } from '../db/paging.ts';
+import { prepared } from '../db/prepared.ts';
 import { requireSectionOfType, type Member } from '../projects/member.ts';
 import type { Services } from '../services.ts';
 import { isVisible, requirePlacement, sightOf } from './access.ts';
 import { describedFiles, isInUse, presentFile } from './stored.ts';
 
 const MOST_WORDS = 10;
+
+const selectLastSeq = prepared((read) => read.selectFrom('files').select((eb) => eb.fn.max('seq').as('seq')));
+const selectFiles = prepared((read, { seqs, now }: { seqs: string; now: string }) =>
+  describedFiles(read, now).where('seq', 'in', jsonNumbers(read, seqs)),
+);
 
 function matching(read: Queries, member: Member, { q = '', filter, trash, section }: FileQuery) {
   let files = read
@@ -39,17 +46,15 @@ export async function listFiles(
   member: Member,
   query: FileQuery,
 ): Promise<Page<StoredFile>> {
-  const { page, pageSize, q, filter, trash } = query;
+  const { page, pageSize, trash } = query;
   const files = matching(db.read, member, query);
-  const visitsEveryRow = Boolean(q) || filter.includes('unused');
-  const run = async <Row>(statement: Compilable<Row>) =>
-    visitsEveryRow ? db.scan(statement) : (await db.read.executeQuery(statement)).rows;
-
+  const stored = (await selectLastSeq(db.read, {}))[0]?.seq ?? 0;
   const ordered = (trash ? files.orderBy('deletedAt', 'desc') : files).orderBy('seq', 'desc');
-  const onThisPage = ordered.limit(pageSize).offset((page - 1) * pageSize);
-  const [[count], found] = await Promise.all([run(files.select(countAll)), run(onThisPage.select('id'))]);
-  const ids = found.map(({ id }) => id);
-  const rows = await describedFiles(db.read, timestamp()).where('id', 'in', listOf(db.read, ids)).execute();
-  rows.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
-  return { items: rows.map((row) => presentFile(settings, member, row)), total: count?.total ?? 0, page };
+  const [[count], found] = await Promise.all([
+    readRows(db, files.select(countAll), stored),
+    readRows(db, ordered.select('seq').limit(pageSize).offset((page - 1) * pageSize), stored),
+  ]);
+  const seqs = found.map(({ seq }) => seq);
+  const rows = await selectFiles(db.read, { seqs: JSON.stringify(seqs), now: timestamp() });
+  return { items: inOrderOf(seqs, rows).map((row) => presentFile(settings, member, row)), total: count?.total ?? 0, page };
 }

@@ -1,14 +1,11 @@
 import { limits } from '@cms/contract/limits';
 import { sql, type RawBuilder } from 'kysely';
-import type { Db } from '../db/db.ts';
+import { readRows, type Db } from '../db/db.ts';
 import type { Slot } from '../db/migrations/0003-records.ts';
 import { prepared } from '../db/prepared.ts';
 import type { StoredSection } from '../projects/sections.ts';
 import { afterPrefix } from '../search/words.ts';
 import type { Filter } from './filters.ts';
-
-/** Up to this many rows, a query is done sooner than it is handed to a worker. */
-const FEW_ROWS = 3000;
 
 export interface Search {
   filters: Filter[];
@@ -48,7 +45,7 @@ function conditions(section: StoredSection, { filters, words }: Search, columnOf
   return joined(words.length > 0 ? [...all, sql`seq in ${holders(section, words)}`] : all, 'and');
 }
 
-function counting(section: StoredSection, search: Search) {
+function counting(section: StoredSection, search: Search): RawBuilder<{ total: number }> {
   const { filters, words } = search;
   if (filters.length === 0) return sql`select count(*) as total from ${holders(section, words)} as found`;
   if (words.length === 0 && filters.every(({ field }) => field.tallied))
@@ -56,7 +53,7 @@ function counting(section: StoredSection, search: Search) {
   return sql`select count(*) as total from "recordIndex" where ${conditions(section, search)}`;
 }
 
-function paging(section: StoredSection, search: Search, walk: boolean) {
+function paging(section: StoredSection, search: Search, walk: boolean): RawBuilder<{ seq: number }> {
   const { filters, words, order, page } = search;
   const direction = sql.raw(order.direction);
   const rest = sql`seq ${direction} limit ${sql.lit(limits.pageSize)} offset ${(page - 1) * limits.pageSize}`;
@@ -74,18 +71,15 @@ function paging(section: StoredSection, search: Search, walk: boolean) {
 /** One page of a section's records, by their `seq`, and how many match in all. */
 export async function searchIndex(db: Db, section: StoredSection, search: Search) {
   const size = (await selectSize(db.read, { seq: section.seq }))[0]?.recordCount ?? 0;
-  async function run<Row>(query: RawBuilder<unknown>, rowsVisited: number) {
-    const compiled = (query as RawBuilder<Row>).compile(db.read);
-    return rowsVisited > FEW_ROWS ? db.scan({ compile: () => compiled }) : (await db.read.executeQuery(compiled)).rows;
-  }
+  const run = <Row>(query: RawBuilder<Row>, rows: number) => readRows(db, { compile: () => query.compile(db.read) }, rows);
 
   const narrowed = search.filters.length + search.words.length > 0;
-  const total = narrowed ? ((await run<{ total: number }>(counting(section, search), size))[0]?.total ?? 0) : size;
+  const total = narrowed ? ((await run(counting(section, search), size))[0]?.total ?? 0) : size;
   const reach = search.page * limits.pageSize;
   if (reach - limits.pageSize >= total) return { seqs: [], total };
 
   // Where many match, walking the order until the page is full visits fewer rows than sorting the matches.
   const walk = search.words.length === 0 && (reach * size) / total < total;
-  const found = await run<{ seq: number }>(paging(section, search, walk), narrowed ? size : reach);
+  const found = await run(paging(section, search, walk), narrowed ? size : reach);
   return { seqs: found.map(({ seq }) => seq), total };
 }

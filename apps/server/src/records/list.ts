@@ -1,8 +1,8 @@
 import type { Page } from '@cms/contract/paging';
 import type { RecordQuery, StoredRecord } from '@cms/contract/records';
 import { fieldsOf } from '@cms/contract/sections';
-import { sql } from 'kysely';
-import { jsonRows, type Db } from '../db/db.ts';
+import { jsonNumbers, type Db } from '../db/db.ts';
+import { inOrderOf } from '../db/paging.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Member } from '../projects/member.ts';
 import type { StoredSection } from '../projects/sections.ts';
@@ -17,7 +17,7 @@ const selectRecords = prepared((read, { seqs }: { seqs: string }) =>
   read
     .selectFrom('records')
     .selectAll()
-    .where('seq', 'in', sql<number>`(select cast(value as integer) from ${jsonRows(read, seqs)})`),
+    .where('seq', 'in', jsonNumbers(read, seqs)),
 );
 
 function orderOf(section: StoredSection, sort: string | undefined) {
@@ -45,7 +45,7 @@ export async function findRecords(
 
   const { seqs, total } = await searchIndex(db, section, wanted);
   const rows = await selectRecords(db.read, { seqs: JSON.stringify(seqs) });
-  const items = rows.sort((a, b) => seqs.indexOf(a.seq) - seqs.indexOf(b.seq)).map(parseRow);
+  const items = inOrderOf(seqs, rows).map(parseRow);
   return { items, total, page };
 }
 

@@ -1,0 +1,31 @@
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import type { App } from './app.ts';
+
+/** Less than this arrives in a connection's first few packets anyway. */
+const WORTH_COMPRESSING_ONCE = 4096;
+
+export const encoders = {
+  // Brotli's default quality takes a second for each megabyte.
+  br: (bytes: Buffer | string) => promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 4 } }),
+  gzip: (bytes: Buffer | string) => promisify(gzip)(bytes),
+};
+export type Encoding = keyof typeof encoders;
+
+export function acceptedEncoding(header = ''): Encoding | undefined {
+  if (/\bbr\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(header)) return 'br';
+  return /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i.test(header) ? 'gzip' : undefined;
+}
+
+/** Compresses long answers to signed-in callers, off the event loop. On a phone's link, bytes are most of the wait. */
+export function compressAnswers(app: App): void {
+  app.addHook('onSend', (request, reply, payload, done) => {
+    const long = request.account && typeof payload === 'string' && payload.length >= WORTH_COMPRESSING_ONCE;
+    const encoding = long && acceptedEncoding(request.headers['accept-encoding']);
+    if (!encoding) return done();
+    encoders[encoding](payload).then((bytes) => {
+      reply.header('content-encoding', encoding);
+      done(null, bytes);
+    }, done);
+  });
+}
