@@ -85,6 +85,7 @@ export function valueSchema(field: Field): z.ZodType {
 }
 
 export function sameValue(a: unknown, b: unknown): boolean {
+  if (typeof a === 'string' && typeof b === 'string') return a === b;
   return a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 }
 

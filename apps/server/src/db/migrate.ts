@@ -11,6 +11,7 @@ import { createMailboxes } from './migrations/0008-mailboxes.ts';
 import { createSupport } from './migrations/0009-support.ts';
 import { createAssistant } from './migrations/0010-assistant.ts';
 import { createTallies } from './migrations/0011-tallies.ts';
+import { indexFileLists } from './migrations/0012-file-lists.ts';
 
 /** In order. A released migration never changes: add another. */
 export const migrations = {
@@ -25,6 +26,7 @@ export const migrations = {
   '0009-support': createSupport,
   '0010-assistant': createAssistant,
   '0011-tallies': createTallies,
+  '0012-file-lists': indexFileLists,
 };
 
 /** The migrations that have run. It refuses a database from a newer release. */
