@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import { importRules } from './eslint.imports.js';
 
 const tests = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const onPhones = ['apps/mobile/src/**', 'packages/contract/src/**'];
@@ -66,6 +67,7 @@ export default defineConfig([
     ignores: [...tests, '**/*.web.*'],
     rules: { 'no-restricted-properties': ['error', ...missingInHermes] },
   },
+  importRules,
   {
     files: tests,
     rules: {

@@ -25,7 +25,7 @@ export function Card({ divided, style, children, ...props }: CardProps) {
   );
 }
 
-export function Divider() {
+function Divider() {
   return <View style={useStyles().divider} />;
 }
 

@@ -1,15 +1,10 @@
 import { Text, View } from 'react-native';
-import { glyphs, ICON_FONT } from '@/theme/icons';
+import { glyphs, ICON_FONT, type IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/palette';
 import { radius } from '@/theme/tokens';
 import { makeStyles, usePalette } from '@/theme/usePalette';
 
-export type IconName = keyof typeof glyphs;
-
-/** For names that come from the server. */
-export function isIconName(name: string | undefined): name is IconName {
-  return name !== undefined && typeof Reflect.get(glyphs, name) === 'number';
-}
+export type { IconName };
 
 interface IconProps {
   name: IconName;

@@ -70,12 +70,7 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
               onSelect(key);
             }}
           >
-            <View>
-              <Icon name={icon} size={22} tone={key === current ? 'accent' : 'faint'} />
-              <View style={styles.badge}>
-                <CountBadge count={badge} />
-              </View>
-            </View>
+            <Icon name={icon} size={22} tone={key === current ? 'accent' : 'faint'} />
             <Text
               variant="caption"
               weight="500"
@@ -84,6 +79,10 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
             >
               {label}
             </Text>
+            {/* After the label, so that the visible text reads in the order of the accessible name. */}
+            <View style={styles.badge}>
+              <CountBadge count={badge} />
+            </View>
           </Touchable>
         ))}
       </View>
@@ -103,5 +102,5 @@ const useStyles = makeStyles((colors) => ({
   mark: { borderRadius: radius.full, backgroundColor: colors.accent },
   barMark: { width: 28, height: 3 },
   railMark: { width: 3, height: 24 },
-  badge: { position: 'absolute', top: -5, left: 14 },
+  badge: { position: 'absolute', left: '50%', top: '50%', marginLeft: 3, marginTop: -24 },
 }));

@@ -1,5 +1,5 @@
 import type { Section } from '@cms/contract/sections';
-import { isIconName, type IconName } from '@/components/Icon';
+import { isIconName, type IconName } from '@/theme/icons';
 
 const usualIcons: Record<string, IconName | undefined> = {
   content: 'newspaper-outline',

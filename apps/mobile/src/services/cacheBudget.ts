@@ -1,4 +1,4 @@
-export const CACHE_BUDGET = { queries: 300, characters: 4_000_000, pagesOfAList: 4 };
+const CACHE_BUDGET = { queries: 300, characters: 4_000_000, pagesOfAList: 4 };
 
 export interface CacheEntry {
   hash: string;

@@ -45,6 +45,18 @@ describe.each(Object.entries(palettes))('the %s palette', (_scheme, colors) => {
     expect(below(4.5, role, softFills)).toEqual([]);
   });
 
+  it('keeps the labels of Segments at 4.5 inside a card', () => {
+    const tracks = (['page', 'raised'] as const).map((ground): ColorRole[] => [ground, 'card', 'card']);
+    expect(below(4.5, 'supporting', tracks)).toEqual([]);
+    expect(
+      below(
+        4.5,
+        'onAccentSoft',
+        tracks.map((layers) => [...layers, 'accentSoft']),
+      ),
+    ).toEqual([]);
+  });
+
   it('keeps the outline of controls at 3', () => {
     expect(below(3, 'outline', atRest)).toEqual([]);
   });
