@@ -30,6 +30,13 @@ const ways = {
   },
 };
 
+/** The few answers that differ on purpose, as they are today. */
+function asToday(path: string, answer: object) {
+  // Since 0.1.0, a preview's PDF links have an address of their own.
+  if (!path.includes('/preview/')) return answer;
+  return JSON.parse(JSON.stringify(answer).replace(/(href=\\"[^"]*)\/media\//g, '$1/preview/pdf/'));
+}
+
 async function serveOn(settings) {
   const services = await openServices(settings);
   const app = await buildServer(services);
@@ -52,7 +59,7 @@ describe.for(readdirSync(FIXTURES))('what release %s wrote', (release) => {
     expect(await countRows(db.read, Object.keys(migrations))).toMatchObject(rows);
     for (const [who, answers] of Object.entries(expected.answers)) {
       for (const [path, answer] of Object.entries(answers))
-        expect.soft(essenceOf(await as(who).get(path)), `${who} GET ${path}`).toMatchObject(answer);
+        expect.soft(essenceOf(await as(who).get(path)), `${who} GET ${path}`).toMatchObject(asToday(path, answer));
     }
 
     for (const { email, refresh_token } of Object.values(expected.accounts)) {
