@@ -14,3 +14,20 @@ test('a caller who sends far too much reads the refusal, and is not hung up on',
     ]);
   }
 });
+
+test('a value that is nested without end is refused with its cause, wherever values are taken', async ({ cms }) => {
+  const { id } = await cms.create('news', { title: 'Menu', state: 'published' });
+  const nested = '['.repeat(100_000) + ']'.repeat(100_000);
+  const body = `{"sectionId":"${cms.sections.news}","recordId":"${id}","version":1,"saveId":"a","values":{"title":${nested}}}`;
+  const { access_token: token } = await cms.tokensFor(cms.users.editor.id);
+  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+  for (const [method, path] of [
+    ['POST', `/records/${randomUUID()}`],
+    ['PUT', `/records/${id}`],
+    ['PUT', `/records/${id}/pending`],
+    ['POST', '/previews'],
+  ]) {
+    const answer = await fetch(cms.url + path, { method, headers, body });
+    expect(await answer.json()).toMatchObject({ status: 422, detail: expect.stringContaining('nested more than 10') });
+  }
+});

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { valuesSchema } from './records.ts';
 
 export const publicImageSchema = z.object({
   url: z.string(),
@@ -32,7 +33,7 @@ export const createPreviewSchema = z.object({
   sectionId: z.string().toLowerCase(),
   /** The item that `values` change. It need not have been saved yet. */
   recordId: z.guid().toLowerCase().optional(),
-  values: z.record(z.string(), z.unknown()),
+  values: valuesSchema,
 });
 export type CreatePreview = z.infer<typeof createPreviewSchema>;
 

@@ -2,7 +2,18 @@ import * as z from 'zod';
 import { limits } from './limits.ts';
 import { pageNumberSchema } from './paging.ts';
 
-const valuesSchema = z.record(z.string(), z.unknown());
+const VALUE_LEVELS = 10;
+const nestsWithin = (value: unknown, levels: number): boolean =>
+  typeof value !== 'object' ||
+  value === null ||
+  (levels > 0 && Object.values(value).every((inner) => nestsWithin(inner, levels - 1)));
+
+export const valuesSchema = z.record(
+  z.string(),
+  z
+    .unknown()
+    .refine((value) => nestsWithin(value, VALUE_LEVELS), `This value is nested more than ${VALUE_LEVELS} levels deep`),
+);
 const versionSchema = z.number().int().min(1);
 /** Chosen by the caller for each save. Sending it again makes a retry safe. */
 const saveIdSchema = z.string().regex(/^[\w-]{1,100}$/);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect } from 'vitest';
+import { applyExample, bakeryOf } from '../../test/projectFile.ts';
 import { test, testWith } from '../../test/vitest.ts';
 import { actAsProvider } from '../projects/member.ts';
 import { createRecord } from './save.ts';
@@ -32,15 +33,15 @@ const query = fc.record(
     paid: fc.boolean(),
     dates: fc.tuple(day, day),
     fewest: guests,
-    word: fc.constantFrom('zo', 'adam', 'nunez', 'strauss', 'luk', 'nobody'),
-    sort: fc.constantFrom('name', 'date', 'guests', 'status', 'paid'),
+    word: fc.constantFrom('zo nu', 's', 'zo', 'adam', 'nunez', 'strauss', 'luk', 'nobody'),
+    sort: fc.constantFrom('createdAt', 'name', 'date', 'guests', 'status', 'paid'),
     descending: fc.boolean(),
     page: fc.integer({ min: 1, max: 2 }),
   },
   { requiredKeys: ['sort', 'descending', 'page'] },
 );
 
-test('the index agrees with a naive filter and sort, through edits and deletes', async ({ cms }) => {
+test('the index agrees with a naive filter and sort, through edits, deletes and restores', async ({ cms }) => {
   const rows = [];
   for (const values of fc.sample(booking, { seed: 1, numRuns: 120 })) rows.push(await cms.create('bookings', values));
   for (const [index, values] of fc.sample(booking, { seed: 2, numRuns: 30 }).entries()) {
@@ -48,11 +49,13 @@ test('the index agrees with a naive filter and sort, through edits and deletes',
       await cms.as('admin').put(`/records/${rows[index * 4].id}`, { version: 1, values: { guests: null, ...values } })
     ).body;
   }
-  for (const { id } of rows.splice(50, 10)) await cms.as('admin').delete(`/records/${id}`);
+  for (const { id } of [...rows.splice(50, 10), ...rows.slice(0, 5)]) await cms.as('admin').delete(`/records/${id}`);
+  for (const { id } of rows.slice(0, 5)) await cms.as('admin').post(`/records/${id}/restore`);
 
   const property = fc.asyncProperty(query, async ({ statuses, paid, dates, fewest, word, sort, descending, page }) => {
     const keyOf = ({ values }) =>
       ({
+        createdAt: 0,
         name: NAMES[values.name],
         date: values.date,
         guests: values.guests ?? -Infinity,
@@ -64,7 +67,7 @@ test('the index agrees with a naive filter and sort, through edits and deletes',
       .filter(({ values }) => paid === undefined || (values.paid ?? false) === paid)
       .filter(({ values }) => !dates || (dates[0] <= values.date && values.date <= dates[1]))
       .filter(({ values }) => fewest === undefined || (values.guests ?? -Infinity) >= fewest)
-      .filter(({ values }) => !word || NAMES[values.name].split(' ').some((each) => each.startsWith(word)))
+      .filter(({ values }) => !word || word.split(' ').every((start) => ` ${NAMES[values.name]}`.includes(` ${start}`)))
       .sort((a, b) => Number(keyOf(a) > keyOf(b)) - Number(keyOf(a) < keyOf(b)));
     if (descending) expected.reverse();
 
@@ -86,7 +89,31 @@ test('the index agrees with a naive filter and sort, through edits and deletes',
       expected.slice(page * 30 - 30, page * 30).map(({ id }) => id),
     ]);
   });
-  await fc.assert(property, { seed: 3, numRuns: 200 });
+  await fc.assert(property, { seed: 3, numRuns: 400 });
+});
+
+test("a filter's total stays right when the provider changes which fields are filterable", async ({ cms }) => {
+  const apply = (filterable: boolean) =>
+    applyExample(cms, (_, { orders }) => (orders.schema[2].filterable = filterable));
+  await apply(false);
+  const { api, ids, create } = await bakeryOf(cms);
+  const totals = [];
+  for (const filterable of [false, true, false]) {
+    await apply(filterable);
+    for (const status of ['new', 'baked']) await create('orders', { name: 'Rye', status, paid: true });
+    totals.push((await api.get(`/sections/${ids.orders}/records?filter=status:baked&filter=paid:true`)).body.total);
+  }
+  expect(totals).toEqual([1, 2, 3]);
+});
+
+test('a long list is compressed for a caller who accepts that, and only then', async ({ cms }) => {
+  await cms.create('news', { title: 'Menu', body: `<p>${'Soup, '.repeat(2000)}bread</p>` });
+  const path = `/sections/${cms.sections.news}/records`;
+  const answers = await Promise.all(
+    ['gzip, br', 'gzip', 'identity'].map((accepted) => cms.as('admin').get(path, { 'accept-encoding': accepted })),
+  );
+  expect(answers.map(({ headers }) => headers.get('content-encoding'))).toEqual(['br', 'gzip', null]);
+  expect(answers.map(({ body }) => body)).toEqual(Array(3).fill(answers[2].body));
 });
 
 test.for([
