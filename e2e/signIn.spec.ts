@@ -59,7 +59,6 @@ test('A deactivated account is told so, both in the open app and at its next sig
   await signIn('editor');
   await expect(home(page)).toBeVisible();
   await cms.as('admin').put(`/users/${cms.users.editor.id}`, { status: 'disabled' });
-  await page.reload();
   await expect(page.getByText(INACTIVE)).toBeVisible();
   await expect(page.getByText('Hotel Belvedere')).toHaveCount(0);
 
