@@ -50,6 +50,8 @@ export async function withStage<Result>(services: Services, work: (stage: Stage)
 
 /** Each write is a trip to another thread, so small chunks go together. */
 const BATCH_BYTES = 512 * 1024;
+/** A database commit waits behind whatever the disk is writing, and SQLite's waits on the event loop. */
+const FLUSH_BYTES = 2 * 1024 * 1024;
 
 /** Streams to the stage's file. */
 export async function fillStage({ path }: Stage, source: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<Received> {
@@ -63,6 +65,7 @@ export async function fillStage({ path }: Stage, source: Iterable<Buffer> | Asyn
     const { bytesWritten } = await file.writev(chunks);
     // A disk that fills up takes a part without an error. Writing the rest brings the error out.
     if (written + bytesWritten < sizeBytes) await file.writeFile(Buffer.concat(chunks).subarray(bytesWritten));
+    if (Math.floor(sizeBytes / FLUSH_BYTES) > Math.floor(written / FLUSH_BYTES)) await file.datasync();
     written = sizeBytes;
   }
   try {

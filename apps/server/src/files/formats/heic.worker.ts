@@ -1,10 +1,16 @@
 import { readFile } from 'node:fs/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import heic from 'heic-decode';
 import type { ResizeOptions } from 'sharp';
 import { loadSharp } from './imaging.ts';
 
 const DISPLAY_P3 = Buffer.from('colrnclx\x00\x0c', 'latin1');
 const HEADER_BYTES = 64 * 1024;
+
+// Each photo leaves 4 bytes a pixel behind, and V8 would let several photos' worth pile up.
+setFlagsFromString('--expose-gc');
+const collectGarbage = runInNewContext('gc') as () => void;
 
 /** The decoder draws the tiles that it has, so the box that holds them is measured first. */
 function holdsAllItsData(bytes: Buffer): boolean {
@@ -20,6 +26,7 @@ function holdsAllItsData(bytes: Buffer): boolean {
 
 /** The photo as an uncompressed PNG, turned as its container says, in its own colours. Undefined if it is damaged. */
 export async function decodeHeic(input: { path: string; pixels: number; resize: ResizeOptions }) {
+  collectGarbage();
   const buffer = await readFile(input.path);
   if (!holdsAllItsData(buffer)) return undefined;
   const images = await heic.all({ buffer }).catch(() => undefined);
