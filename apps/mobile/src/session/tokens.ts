@@ -10,6 +10,7 @@ import { credentialsFrom, readCredentials, writeCredentials, type Credentials } 
 import { endSession } from './end';
 
 const EARLY_MS = 30_000;
+const SETTLE_MS = 250;
 const SESSION_OVER = 'You were signed out. Sign in again to carry on; nothing you typed is lost';
 
 export async function requestTokens(grant: Record<string, string>): Promise<TokenReply> {
@@ -36,12 +37,14 @@ async function ownCredentials(): Promise<Credentials> {
 }
 
 async function refresh(staleToken: string): Promise<string> {
+  // The tab that held the lock may have finished this attempt: its write can arrive here later than the lock does.
+  if ((await ownCredentials()).attempt) await new Promise((resolve) => setTimeout(resolve, SETTLE_MS));
   const stored = await ownCredentials();
   if (stored.accessToken !== staleToken) return stored.accessToken;
 
   // Stored before it is sent: if the reply is lost, the same attempt tells the server that this is no replay.
   const attempt = stored.attempt ?? randomUUID();
-  await writeCredentials({ ...stored, attempt });
+  if (!stored.attempt) await writeCredentials({ ...stored, attempt });
   try {
     const reply = await requestTokens({ grant_type: 'refresh_token', refresh_token: stored.refreshToken, attempt });
     const current = await ownCredentials();
