@@ -157,6 +157,18 @@ test('whatever the cleaner stores survives an edit', async ({ page, open }) => {
   await saves(`${stored}<p>End!</p>`);
 });
 
+test('a text as long as a book can be edited at both ends', async ({ page, open }) => {
+  const middle = `<p>${'The lake is calm. '.repeat(20).trim()}</p>`.repeat(400);
+  const saves = await open(`<p>Start</p>${middle}<p>End</p>`);
+  for (const word of ['End', 'Start']) {
+    const line = textFrame(page).getByText(word, { exact: true });
+    await line.click();
+    await page.keyboard.type('!');
+    await expect(textFrame(page).getByText(`${word}!`)).toBeInViewport();
+  }
+  await saves(`<p>Start!</p>${middle}<p>End!</p>`);
+});
+
 test('a word being composed is left alone while it is reported', async ({ page, open }) => {
   const saves = await open('');
   const keyboard = await page.context().newCDPSession(page);

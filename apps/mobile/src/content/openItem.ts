@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { sendTextAhead } from '@/editor/spareFrame';
+import { hurrySpareFrame, sendTextAhead } from '@/editor/spareFrame';
 import { opened, valuesOf } from '@/editing/editState';
 import { recordHref } from '@/lib/sectionHref';
 import { queryClient } from '@/services/queryClient';
@@ -8,6 +8,7 @@ import type { ContentSection } from './publishing';
 
 /** Goes to an item. Its body is fetched and laid out while its screen is being drawn. */
 export function openItem(section: ContentSection, id: string): void {
+  hurrySpareFrame();
   queryClient.ensureQueryData(recordQuery(section.id, id)).then(
     (record) => {
       const { body } = valuesOf(opened(record));

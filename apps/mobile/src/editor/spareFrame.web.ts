@@ -8,7 +8,7 @@ import { registerSessionPart } from '@/session/parts';
 import { layout } from '@/theme/tokens';
 
 /** Lets the list paint first. */
-const START_AFTER_MS = 300;
+const START_AFTER_MS = 150;
 /** No session gives a text this edition, so none heeds what the page says about it. */
 const NO_EDITION = 0;
 /** Showing some of everything has the page compile its code and load its font. */
@@ -16,7 +16,9 @@ const REHEARSAL = `<h2>A</h2><p>a <strong>b</strong> <em>c</em> <a href="/">d</a
 <table><tbody><tr><td>f</td></tr></tbody></table>`;
 const BODY_BORDERS = 2;
 
-let spare: { frame: Frame; holder: HTMLElement } | undefined;
+let spare: { frame: Frame; holder: HTMLElement; text: string } | undefined;
+/** Starts the spare of the screen in front without waiting. */
+let startNow: (() => void) | undefined;
 
 /** Anywhere else, a frame that is moved starts again. */
 const canMoveFrames = () => 'moveBefore' in Element.prototype;
@@ -31,10 +33,10 @@ function startSpare(html: string, look: PageLook): void {
   frame.listen(({ type }) => {
     if (type !== 'ready') return;
     frame.send({ type: 'settings', settings: { ...bodyPage, editable: true, look } });
-    sendTextAhead(REHEARSAL);
+    sendTextAhead(spare?.text ?? REHEARSAL);
   });
   document.body.appendChild(holder).append(frame.element);
-  spare = { frame, holder };
+  spare = { frame, holder, text: REHEARSAL };
 }
 
 /** While its screen is in front, keeps an editor page started out of sight, for the next text that is opened. */
@@ -44,15 +46,26 @@ export function useSpareFrame(wanted: boolean): void {
   useFocusEffect(
     useCallback(() => {
       if (!wanted) return;
-      const timer = setTimeout(() => (html === null ? preloadEditorPage() : startSpare(html, look)), START_AFTER_MS);
-      return () => clearTimeout(timer);
+      startNow = () => (html === null ? preloadEditorPage() : startSpare(html, look));
+      const timer = setTimeout(startNow, START_AFTER_MS);
+      return () => {
+        startNow = undefined;
+        clearTimeout(timer);
+      };
     }, [wanted, html, look]),
   );
 }
 
+/** A text is about to open, so its page can start while its screen's code arrives. */
+export function hurrySpareFrame(): void {
+  startNow?.();
+}
+
 /** Has the spare page lay out the text that it is about to be asked for. */
 export function sendTextAhead(html: string): void {
-  spare?.frame.send({ type: 'load', html, edition: NO_EDITION });
+  if (!spare) return;
+  spare.text = html;
+  spare.frame.send({ type: 'load', html, edition: NO_EDITION });
 }
 
 /** Puts a frame in `place`: the spare if there is one, or else a new one. */

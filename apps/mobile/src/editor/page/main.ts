@@ -12,6 +12,8 @@ import { askForMissingPictures, receivePicture } from './pictures';
 import { caretOf, selectionOf } from './selection';
 
 const COMPOSITION_POLL_MS = 50;
+/** In characters: about 12,000 words. */
+const HUGE_TEXT = 100_000;
 
 class Page {
   private settings: PageSettings;
@@ -71,6 +73,7 @@ class Page {
     }
     // The app may have sent this very text ahead, while it was still drawing the screen.
     const doc = this.changes?.isUntouched(html) ? state.doc : documentOf(html, schema);
+    document.documentElement.classList.toggle('huge', html.length > HUGE_TEXT);
     // A new state, so that Undo cannot reach back into the text that was replaced.
     view.updateState(EditorState.create({ doc, selection: Selection.atEnd(doc), plugins: state.plugins }));
     this.changes?.stop();
@@ -113,6 +116,9 @@ class Page {
     if (target && !this.settings.editable) tellHost({ type: 'openLink', target });
   }
 }
+
+// A font that arrived after the text would have it laid out twice.
+document.fonts.load('1em Inter').catch(() => undefined);
 
 let page: Page | undefined;
 listenToHost((message) => {

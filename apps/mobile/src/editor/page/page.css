@@ -45,6 +45,12 @@ body {
   position: relative;
 }
 
+/* Laying out a whole book takes seconds, so its blocks wait until they are scrolled to. */
+.huge .text > :not(.photo, .ProseMirror-gapcursor) {
+  content-visibility: auto;
+  contain-intrinsic-block-size: auto 10em;
+}
+
 .editable .text {
   padding: 12px 16px;
 }
