@@ -4,6 +4,12 @@ import { Piscina } from 'piscina';
 type Input<Task> = Task extends (input: infer Given) => unknown ? Given : never;
 type Output<Task> = Task extends (input: never) => infer Result ? Awaited<Result> : never;
 
+interface PoolSize {
+  threads: number;
+  /** For short synchronous tasks: a thread that holds its next ones need not wait for a busy event loop. */
+  tasksEach?: number;
+}
+
 const IDLE_MS = 20_000;
 const fromSource = import.meta.url.endsWith('.ts');
 
@@ -17,7 +23,7 @@ function workerEntry(source: URL) {
  * Runs the functions that a `*.worker.ts` module exports off the event loop. Threads start on first use
  * and end when idle, which gives their memory back.
  */
-export function createWorkerPool<Tasks>(source: URL, { threads }: { threads: number }) {
+export function createWorkerPool<Tasks>(source: URL, { threads, tasksEach = 1 }: PoolSize) {
   let pool: Piscina | undefined;
   return {
     run<Name extends keyof Tasks & string>(
@@ -25,7 +31,13 @@ export function createWorkerPool<Tasks>(source: URL, { threads }: { threads: num
       input: Input<Tasks[Name]>,
       signal?: AbortSignal,
     ): Promise<Output<Tasks[Name]>> {
-      pool ??= new Piscina({ ...workerEntry(source), minThreads: 0, maxThreads: threads, idleTimeout: IDLE_MS });
+      pool ??= new Piscina({
+        ...workerEntry(source),
+        minThreads: 0,
+        maxThreads: threads,
+        concurrentTasksPerWorker: tasksEach,
+        idleTimeout: IDLE_MS,
+      });
       return pool.run(input, { name, signal });
     },
     async close() {

@@ -33,7 +33,7 @@ const MOST_PIXELS_HELD = 16e6;
 const PATIENCE_MS = 120_000;
 
 const jpegWorker = new URL('./jpeg.worker.ts', import.meta.url);
-const jpegReaders = createWorkerPool<typeof jpegTasks>(jpegWorker, { threads: 2 });
+const jpegReaders = createWorkerPool<typeof jpegTasks>(jpegWorker, { threads: 3, tasksEach: 4 });
 const jpegRewriter = createWorkerPool<typeof jpegTasks>(jpegWorker, { threads: 1 });
 
 export const withinLongEdge = {
