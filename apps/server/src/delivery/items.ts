@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { contentStatus } from '@cms/contract/content';
 import type { PublicImage, PublicItem } from '@cms/contract/delivery';
 import type { Field } from '@cms/contract/fields';
@@ -16,6 +17,7 @@ import type { Edition } from './editions.ts';
 
 const EXCERPT_CHARACTERS = 160;
 const EXCERPT_SOURCE_CHARACTERS = 10_000;
+const LONG_TEXT_CHARACTERS = 20_000;
 const CENTRE = { x: 0.5, y: 0.5 };
 
 type Source = Pick<RecordRow, 'id' | 'values' | 'updatedAt'>;
@@ -99,10 +101,14 @@ export async function toPublicItems(
   const links = await loadLinks(db.read, edition, ownFields, records);
   const offered = new Set(fieldsOf(section).map(({ key }) => key));
 
-  return records.map(({ id, values, updatedAt }) => {
+  const items: PublicItem[] = [];
+  for (const { id, values, updatedAt } of records) {
+    // A page of long articles must not hold up other requests for all of them together.
+    if (Object.values(values).some((value) => typeof value === 'string' && value.length > LONG_TEXT_CHARACTERS))
+      await nextTurn();
     const builtIn = (key: string) => (offered.has(key) ? textAt(values, key) : '');
     const own = ownFields.map((field) => [field.key, publicValue(field, valueAt(values, field.key), files, links)]);
-    return {
+    items.push({
       id,
       section: section.key,
       slug: builtIn('slug'),
@@ -113,8 +119,9 @@ export async function toPublicItems(
       publishAt: builtIn('publishAt'),
       updatedAt,
       ...(Object.fromEntries(own) as Values),
-    };
-  });
+    });
+  }
+  return items;
 }
 
 export async function toPublicItem(
