@@ -23,7 +23,7 @@ beforeEach(async () => {
   await signIn(aManifest({ sections: [gallery] }));
   jest.mocked((View as any).prototype.measureInWindow).mockImplementation((answer: any) => answer(0, LIST_TOP));
   renderInApp(<ReorderScreen section={gallery} />);
-  await screen.findByText('D');
+  await screen.findByText('D', {}, { timeout: 20_000 });
 });
 
 /** Lifts the first row and lets go of it so many rows further down. */

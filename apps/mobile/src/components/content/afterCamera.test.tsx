@@ -3,7 +3,7 @@ import { loadedEdition, pageHears, pageSays } from '@test/fakes/webView';
 import { aManifest } from '@test/fixtures';
 import { renderInApp, signIn } from '@test/render';
 import { stubServer } from '@test/server';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { ContentEditor } from '@/components/content/ContentEditor';
@@ -24,6 +24,9 @@ jest.mock('@/uploads/sources', () => ({
   chooseOnDevice: jest.fn(),
   interruptedChoice: async () => [{ uri: 'file:///lake.jpg', name: 'Lake.jpg' }],
 }));
+
+// The first render loads whole screens, which takes seconds on a slow machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 const PHOTO_ID = '7b0a5c1e-52a4-4d0e-9d6b-3f1c2a9e8d70';
 let server: ReturnType<typeof stubServer>;
