@@ -40,7 +40,11 @@ function matching(read: Queries, member: Member, { q = '', filter, trash, sectio
   // Files shows the library and sheets. A picker shows what its section may hold.
   const sight = sightOf(member);
   const offered = files
-    .where((eb) => eb('sectionId', 'is', null).or(section === undefined ? eb('origin', '=', 'generated') : eb('sectionId', '=', section)))
+    .where((eb) =>
+      eb('sectionId', 'is', null).or(
+        section === undefined ? eb('origin', '=', 'generated') : eb('sectionId', '=', section),
+      ),
+    )
     .where(isVisible(read, sight));
   // Whoever sees the library sees all its uploads, so only the other files are judged one by one.
   return sight.library === 'seen' ? [files.where(IS_LIBRARY_UPLOAD), offered.where(IS_OTHER)] : [offered];
@@ -54,7 +58,10 @@ export async function listFiles(
   const { page, pageSize, trash } = query;
   const parts = matching(db.read, member, query);
   const files = parts.reduce((all, part) => all.unionAll(part));
-  const sum = sql.join(parts.map((part) => part.clearSelect().select(countAll)), sql` + `);
+  const sum = sql.join(
+    parts.map((part) => part.clearSelect().select(countAll)),
+    sql` + `,
+  );
   const stored = (await selectLastSeq(db.read, {}))[0]?.seq ?? 0;
   const ordered = (trash ? files.orderBy('deletedAt', 'desc') : files).orderBy('seq', 'desc');
   const [[count], found] = await Promise.all([
@@ -63,5 +70,9 @@ export async function listFiles(
   ]);
   const seqs = found.map(({ seq }) => seq);
   const rows = await selectFiles(db.read, { seqs: JSON.stringify(seqs), now: timestamp() });
-  return { items: inOrderOf(seqs, rows).map((row) => presentFile(settings, member, row)), total: count?.total ?? 0, page };
+  return {
+    items: inOrderOf(seqs, rows).map((row) => presentFile(settings, member, row)),
+    total: count?.total ?? 0,
+    page,
+  };
 }

@@ -71,7 +71,8 @@ function paging(section: StoredSection, search: Search, walk: boolean): RawBuild
 /** One page of a section's records, by their `seq`, and how many match in all. */
 export async function searchIndex(db: Db, section: StoredSection, search: Search) {
   const size = (await selectSize(db.read, { seq: section.seq }))[0]?.recordCount ?? 0;
-  const run = <Row>(query: RawBuilder<Row>, rows: number) => readRows(db, { compile: () => query.compile(db.read) }, rows);
+  const run = <Row>(query: RawBuilder<Row>, rows: number) =>
+    readRows(db, { compile: () => query.compile(db.read) }, rows);
 
   const narrowed = search.filters.length + search.words.length > 0;
   const total = narrowed ? ((await run(counting(section, search), size))[0]?.total ?? 0) : size;

@@ -14,10 +14,7 @@ import { POSITION } from './slots.ts';
 import { parseRow, requireRecordSection, type RecordRow } from './stored.ts';
 
 const selectRecords = prepared((read, { seqs }: { seqs: string }) =>
-  read
-    .selectFrom('records')
-    .selectAll()
-    .where('seq', 'in', jsonNumbers(read, seqs)),
+  read.selectFrom('records').selectAll().where('seq', 'in', jsonNumbers(read, seqs)),
 );
 
 function orderOf(section: StoredSection, sort: string | undefined) {

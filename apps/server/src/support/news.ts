@@ -51,7 +51,12 @@ export async function pushesFor(queries: Queries, caller: Caller, { after, upTo 
 /** Whom the changes above `after` concern. It is asked once for all streams, so that most of them cost no query. */
 export async function audienceOf(queries: Queries, after: number): Promise<(caller: Caller) => boolean> {
   const [tickets, announcement, readers] = await Promise.all([
-    queries.selectFrom('tickets').select(['projectId', 'createdBy']).distinct().where('changeSeq', '>', after).execute(),
+    queries
+      .selectFrom('tickets')
+      .select(['projectId', 'createdBy'])
+      .distinct()
+      .where('changeSeq', '>', after)
+      .execute(),
     queries.selectFrom('announcements').select('seq').where('seq', '>', after).limit(1).executeTakeFirst(),
     queries.selectFrom('announcementReads').select('userId').where('changeSeq', '>', after).execute(),
   ]);

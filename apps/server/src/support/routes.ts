@@ -99,7 +99,9 @@ export const supportRoutes: Routes = (app, { db }) => {
       schema: { summary: 'Reply to a ticket', params, body: newMessageSchema, response: { 201: ticketMessageSchema } },
     },
     async (request, reply) =>
-      reply.status(201).send(await change((trx) => addMessage(trx, accountOf(request), request.params.id, request.body))),
+      reply
+        .status(201)
+        .send(await change((trx) => addMessage(trx, accountOf(request), request.params.id, request.body))),
   );
 
   app.put(

@@ -18,7 +18,8 @@ test('a staff reply is pushed to those who see the ticket, and an announcement t
   await reply(cms, ticket, 'It is\nback');
   await announce(cms);
 
-  for (const stream of [editor, admin]) await soon(() => titles(stream.pushes())).toEqual([ticket.subject, 'Maintenance']);
+  for (const stream of [editor, admin])
+    await soon(() => titles(stream.pushes())).toEqual([ticket.subject, 'Maintenance']);
   for (const stream of [reader, other]) await soon(() => titles(stream.pushes())).toEqual(['Maintenance']);
   expect(editor.pushes()[0]).toEqual({ kind: 'ticket', id: ticket.id, title: ticket.subject, body: 'It is back' });
   expect(staff.pushes()).toEqual([]);
@@ -29,7 +30,9 @@ test('a staff reply is pushed to those who see the ticket, and an announcement t
   });
 });
 
-test('after a gap a device gets what is still unread, once, and nothing from before it was registered', async ({ cms }) => {
+test('after a gap a device gets what is still unread, once, and nothing from before it was registered', async ({
+  cms,
+}) => {
   await announce(cms, 'Old');
   const device = await aDevice(cms, 'editor');
   const [missed, read] = [await openTicket(cms), await openTicket(cms)];
@@ -58,7 +61,9 @@ testWith({ onDisk: true })('a push crosses to a second server, whose shutdown en
 const LOSSES = {
   'the user is deactivated': (cms) => cms.as('admin').put(`/users/${cms.users.editor.id}`, { status: 'disabled' }),
   'Support is taken away': (cms) =>
-    cms.as('admin').put('/permissions', { userId: cms.users.editor.id, sectionId: cms.sections.support, level: 'none' }),
+    cms
+      .as('admin')
+      .put('/permissions', { userId: cms.users.editor.id, sectionId: cms.sections.support, level: 'none' }),
   'Support is turned off': (cms) => cms.as('admin').put(`/sections/${cms.sections.support}`, { enabled: false }),
   'the device is removed': (_, device) => device.client.delete(`/devices/${device.pushToken}`),
   'the sign-in is revoked': (cms, device) => cms.visitor.post('/auth/revoke', { token: device.tokens.refresh_token }),
@@ -88,5 +93,7 @@ test('a device whose sign-in has ended is dropped', async ({ cms }) => {
   const [kept, gone] = [await aDevice(cms, 'editor'), await aDevice(cms, 'editor')];
   await cms.visitor.post('/auth/revoke', { token: gone.tokens.refresh_token });
   await cms.db.write(dropSignedOutDevices);
-  expect(await cms.db.read.selectFrom('devices').select('pushToken').execute()).toEqual([{ pushToken: kept.pushToken }]);
+  expect(await cms.db.read.selectFrom('devices').select('pushToken').execute()).toEqual([
+    { pushToken: kept.pushToken },
+  ]);
 });

@@ -103,7 +103,12 @@ export function serveStreams(app: App, db: Db) {
   }
 
   function open(listener: Listener, first: StreamEvent): PassThrough {
-    const stream = { ...listener, cursor: first.cursor, writtenAt: 0, body: new PassThrough({ highWaterMark: 65_536 }) };
+    const stream = {
+      ...listener,
+      cursor: first.cursor,
+      writtenAt: 0,
+      body: new PassThrough({ highWaterMark: 65_536 }),
+    };
     const ofDevice = [...streams].filter(({ account }) => account.familyId === listener.account.familyId);
     ofDevice.slice(0, 1 - STREAMS_PER_DEVICE).forEach(end);
     streams.add(stream);

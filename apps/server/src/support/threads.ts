@@ -24,7 +24,11 @@ const describedTickets = (queries: Queries, caller: Caller) =>
     ]);
 
 /** The ticket with the newest message comes first. */
-export async function listTickets(queries: Queries, caller: Caller, { page, status }: TicketQuery): Promise<TicketPage> {
+export async function listTickets(
+  queries: Queries,
+  caller: Caller,
+  { page, status }: TicketQuery,
+): Promise<TicketPage> {
   const counted = visibleTickets(queries, caller).select(countAll);
   const described = describedTickets(queries, caller).orderBy('lastMessageSeq', 'desc').$call(onPage(page));
   const [rows, { total }, unread] = await Promise.all([

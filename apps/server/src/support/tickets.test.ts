@@ -8,7 +8,8 @@ const listOf = async (cms, role, query = '') => (await cms.as(role).get(`/ticket
 const statusOf = async (cms, { id }) => (await cms.as('editor').get(`/tickets/${id}`)).body.status;
 const setStatus = (cms, role, { id }, status) => cms.as(role).put(`/tickets/${id}`, { status });
 const attach = async (cms, role) =>
-  (await cms.as(role).upload(await photo({ width: 40, height: 30 }), 'a.jpg', `?section=${cms.sections.support}`)).body.id;
+  (await cms.as(role).upload(await photo({ width: 40, height: 30 }), 'a.jpg', `?section=${cms.sections.support}`)).body
+    .id;
 
 test('a staff reply sets a ticket to answered, and a client reply sets it to open', async ({ cms }) => {
   const ticket = await openTicket(cms);
@@ -34,7 +35,9 @@ test('a closed ticket takes no reply from either side until it is reopened', asy
   expect((await setStatus(cms, 'editor', ticket, 'open')).body.status).toBe('answered');
 });
 
-test("members see their own tickets, administrators the project's and staff all, newest message first", async ({ cms }) => {
+test("members see their own tickets, administrators the project's and staff all, newest message first", async ({
+  cms,
+}) => {
   const first = await openTicket(cms, 'editor', { subject: 'editor' });
   for (const role of ['reader', 'other-admin'] as const) await openTicket(cms, role, { subject: role });
   await reply(cms, first);
@@ -45,7 +48,9 @@ test("members see their own tickets, administrators the project's and staff all,
   expect(await subjects('staff')).toEqual(['editor', 'other-admin', 'reader']);
   expect(await subjects('staff', '?status=open')).toEqual(['other-admin', 'reader']);
 
-  await cms.as('admin').put('/permissions', { userId: cms.users.editor.id, sectionId: cms.sections.support, level: 'none' });
+  await cms
+    .as('admin')
+    .put('/permissions', { userId: cms.users.editor.id, sectionId: cms.sections.support, level: 'none' });
   expect((await cms.as('editor').get(`/tickets/${first.id}`)).status).toBe(403);
 });
 
@@ -84,7 +89,9 @@ test('a ticket, a reply and an announcement that are sent again make no second c
 
 test('bad input names its field, and typed text is tidied', async ({ cms }) => {
   const six = Array.from({ length: 6 }, () => randomUUID());
-  const { body } = await cms.as('editor').post('/tickets', { subject: ' ', text: 'a'.repeat(10_001), attachmentIds: six });
+  const { body } = await cms
+    .as('editor')
+    .post('/tickets', { subject: ' ', text: 'a'.repeat(10_001), attachmentIds: six });
   expect(body.fields).toEqual({
     subject: 'Fill in this field',
     text: 'At most 10000 characters',
@@ -112,17 +119,20 @@ test('attachments are seen by those who see the ticket, and never in Files', asy
   expect((await listOf(cms, 'editor')).total).toBe(0);
 });
 
-test.for(['reader', 'staff'])('an upload that %s has not sent can be deleted, and a sent one cannot', async (role, { cms }) => {
-  const { id } = await openTicket(cms, 'reader');
-  const send = (fileId) => cms.as(role).post(`/tickets/${id}/messages`, { attachmentIds: [fileId] });
-  const [removed, sent] = [await attach(cms, role), await attach(cms, role)];
-  await send(sent);
-  expect((await cms.as('admin').delete(`/files/${removed}`)).status).toBe(403);
-  expect((await cms.as(role).delete(`/files/${removed}`)).status).toBe(204);
-  expect((await send(removed)).status).toBe(422);
-  expect((await cms.as(role).delete(`/files/${sent}`)).status).toBe(403);
-  expect((await cms.as('admin').get('/files?trash=true')).body.total).toBe(0);
-});
+test.for(['reader', 'staff'])(
+  'an upload that %s has not sent can be deleted, and a sent one cannot',
+  async (role, { cms }) => {
+    const { id } = await openTicket(cms, 'reader');
+    const send = (fileId) => cms.as(role).post(`/tickets/${id}/messages`, { attachmentIds: [fileId] });
+    const [removed, sent] = [await attach(cms, role), await attach(cms, role)];
+    await send(sent);
+    expect((await cms.as('admin').delete(`/files/${removed}`)).status).toBe(403);
+    expect((await cms.as(role).delete(`/files/${removed}`)).status).toBe(204);
+    expect((await send(removed)).status).toBe(422);
+    expect((await cms.as(role).delete(`/files/${sent}`)).status).toBe(403);
+    expect((await cms.as('admin').get('/files?trash=true')).body.total).toBe(0);
+  },
+);
 
 test('with an expired licence a client reads replies and writes nothing', async ({ cms }) => {
   const ticket = await openTicket(cms);

@@ -95,7 +95,8 @@ export async function addMessage(
   const ticket = await requireTicket(trx, caller, ticketId);
   const earlier = await trx.selectFrom('ticketMessages').select('id').where('id', '=', id).executeTakeFirst();
   if (!earlier) {
-    if (ticket.status === 'closed') throw new Refusal(409, 'ticket_closed', 'This ticket is closed. Reopen it to reply');
+    if (ticket.status === 'closed')
+      throw new Refusal(409, 'ticket_closed', 'This ticket is closed. Reopen it to reply');
     await append(trx, caller, ticket, { id, text, attachmentIds }, at);
   }
   const message = await findMessage(trx, ticketId, id);

@@ -68,7 +68,9 @@ function tileOf(section: ManifestSection, unread: number): HomeTile {
   const type = section.type === 'content' || fixedCaptions[section.type] ? section.type : 'data';
   const count = recordCount === 0 ? 'Empty' : formatCount(recordCount, type === 'content' ? 'item' : 'record');
   const tile = { id, type, icon, label, caption: fixedCaptions[type] ?? count, href: sectionHref(section) };
-  return type === 'support' && unread > 0 ? { ...tile, unread, caption: unread === 1 ? 'New reply' : 'New replies' } : tile;
+  return type === 'support' && unread > 0
+    ? { ...tile, unread, caption: unread === 1 ? 'New reply' : 'New replies' }
+    : tile;
 }
 
 /** The groups that hold a tile, in a fixed order. A type that this build does not know goes under Data. */

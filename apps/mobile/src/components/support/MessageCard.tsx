@@ -61,6 +61,12 @@ const useStyles = makeStyles((colors) => ({
   theirs: { ...cardSurface(colors), borderRadius: radius.lg, borderTopLeftRadius: radius.sm },
   photos: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   photosRight: { justifyContent: 'flex-end' },
-  thumbnail: { width: THUMBNAIL, height: THUMBNAIL, borderRadius: radius.md, borderWidth: hairline, borderColor: colors.floatingEdge },
+  thumbnail: {
+    width: THUMBNAIL,
+    height: THUMBNAIL,
+    borderRadius: radius.md,
+    borderWidth: hairline,
+    borderColor: colors.floatingEdge,
+  },
   document: { width: 320, maxWidth: '100%' },
 }));
