@@ -20,12 +20,15 @@ if (task === 'prepare' && process.env.CMS_INSTALLING) process.exit(0);
 const wanted = () =>
   `${process.versions.modules} ${createHash('sha256').update(readFileSync('package-lock.json')).digest('hex')}`;
 const installed = existsSync(STAMP) ? readFileSync(STAMP, 'utf8') : '';
-if (installed !== wanted() && !(task === 'prepare' && existsSync('node_modules/tsx'))) {
+// `npm pack` runs `prepare` too, but installs nothing first.
+const justInstalled =
+  task === 'prepare' && !['pack', 'publish'].includes(process.env.npm_command) && existsSync('node_modules/tsx');
+if (installed !== wanted() && !justInstalled) {
   console.log('Installing packages. The first time takes a few minutes.');
   const fitsThisNode = installed.startsWith(`${process.versions.modules} `);
   execSync(`npm ${fitsThisNode ? 'install' : 'ci'} --include=dev --no-audit --no-fund --loglevel=error`, {
     stdio: 'inherit',
-    env: { ...process.env, CMS_INSTALLING: '1' },
+    env: { ...process.env, CMS_INSTALLING: '1', npm_config_dry_run: 'false' },
   });
 }
 writeFileSync(STAMP, wanted());

@@ -11,10 +11,11 @@ import { fileRoutes } from './files/routes.ts';
 import { cleanLongTextsAhead } from './html/ahead.ts';
 import type { App, Routes } from './http/app.ts';
 import { compressAnswers } from './http/compression.ts';
+import { readInput } from './http/input.ts';
 import { describeRoutes } from './http/openapi.ts';
 import { panelRoutes } from './http/panel.ts';
 import { replyWithProblem } from './http/problems.ts';
-import { invalidFrom, notFound, Refusal } from './http/refusal.ts';
+import { notFound, Refusal } from './http/refusal.ts';
 import { infoRoutes } from './info/routes.ts';
 import { mailboxRoutes } from './mailboxes/routes.ts';
 import { projectRoutes } from './projects/routes.ts';
@@ -68,10 +69,7 @@ export async function buildServer(
     frameworkErrors: replyWithProblem,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    const result = schema.safeParse(input);
-    return result.success ? { value: result.data } : { error: invalidFrom(result.error) };
-  });
+  readInput(app);
   // Response schemas give the handlers their types and OpenAPI its text; parsing each answer again would only cost time.
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(replyWithProblem);
@@ -98,7 +96,7 @@ export async function buildServer(
   await guardRoutes(app, services);
   cleanLongTextsAhead(app);
   compressAnswers(app);
-  await describeRoutes(app);
+  await describeRoutes(app, settings.publicUrl);
   app.get(
     '/health',
     {

@@ -29,6 +29,11 @@ test.for([
   expect(manual.answer(question)).toMatchObject({ text: NOT_IN_MANUAL, sources: [] }),
 );
 
+test('a heading such as "Booking a table" answers how to book one', async () => {
+  const ours = await openManual('## Booking a vaccination\n\n<!-- shots -->\n\nOpen Pets and tap New.');
+  expect(ours.answer('How do I book shots?').sources).toEqual(['Booking a vaccination']);
+});
+
 test('every passage is found by its own title', () => {
   for (const { title } of manual.passages) expect(manual.answer(title).sources[0]).toBe(title);
 });

@@ -60,8 +60,8 @@ export const SYNONYMS = [
 export const PHRASES: [RegExp, string][] = [
   [/\be[- ]mail/g, 'email'],
   [/\bweb (site|page)/g, 'website'],
-  // Its stem would be "book".
-  [/\bbookings?\b/g, 'reservation'],
+  // Its stem would be "book", which is right only for the verb, as in "Booking a table".
+  [/\bbookings?\b(?! an? )/g, 'reservation'],
   [/\bwi-fi\b/g, 'wifi'],
   [/\b(log|sign)(s|g?ed|g?ing)?[- ]?(in|into|on)\b/g, 'login'],
   [/\b(log|sign)(s|g?ed|g?ing)?[- ]?(out|off)\b/g, 'logout'],

@@ -51,7 +51,12 @@ export const signInPageRoutes: Routes = (app, { db, settings }) => {
     method: ['GET', 'POST'],
     url: '/auth/authorize',
     config: { access: 'public' },
-    schema: { summary: 'The sign-in form: OAuth 2 authorization code with PKCE' },
+    schema: {
+      summary: 'The sign-in form: OAuth 2 authorization code with PKCE',
+      description: 'Post the form fields `email` and `password` to the same address. A 303 then carries the `code`.',
+      produces: ['text/html'],
+      described: { querystring: requestSchema },
+    },
     async handler(request, reply) {
       const parsed = requestSchema.safeParse(request.query);
       if (!parsed.success)

@@ -1,14 +1,24 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { Command } from 'commander';
+import release from '../../../../package.json' with { type: 'json' };
 import { sqliteFile } from '../db/open.ts';
 import { openServices, type Services } from '../services.ts';
 import { readSettings } from '../settings.ts';
 
-async function withServices(work: (services: Services) => Promise<string>): Promise<void> {
-  const services = await openServices(readSettings(process.env));
+/** Only a command that `creates` may start a database. In a mistyped folder, the others would answer from an empty one. */
+async function withServices(work: (services: Services) => Promise<string>, { creates = false } = {}): Promise<void> {
+  const settings = readSettings(process.env);
+  if (!settings.databaseUrl && !existsSync(sqliteFile(settings.dataDir))) {
+    if (!creates) throw new Error(`There is no database in ${settings.dataDir}. Check CMS_DATA_DIR`);
+    console.log(`Starting a new database in ${settings.dataDir}. A server sees it only with that CMS_DATA_DIR.`);
+  }
+  const services = await openServices(settings);
   console.log(await work(services).finally(services.close));
 }
+
+const isFolder = (path: string) => statSync(path, { throwIfNoEntry: false })?.isDirectory();
 
 function explain(error: unknown): string {
   if (!(error instanceof Error)) return String(error);
@@ -17,9 +27,9 @@ function explain(error: unknown): string {
   return error.cause ? `${message}: ${explain(error.cause)}` : message;
 }
 
-const cms = new Command('cms').description(
-  'The server of the Client Management System. Its settings are environment variables.',
-);
+const cms = new Command('cms')
+  .version(release.version)
+  .description('The server of the Client Management System. Its settings are environment variables.');
 
 cms
   .command('demo')
@@ -31,23 +41,31 @@ cms
   .description('serve the API and the web panel')
   .action(async () => (await import('./serve.ts')).serve());
 
-cms
-  .command('project')
-  .description('set up clients')
+const lists = () => import('./lists.ts');
+const project = cms.command('project').description('set up clients');
+project
+  .command('list')
+  .description('show every client with its licence and seats')
+  .action(() => withServices(async (services) => (await lists()).listProjects(services)));
+project
   .command('apply <file>')
   .description('create or update a client project from one file')
   .action(async (file: string) => {
     const { applyProjectFile } = await import('../provisioning/applyFile.ts');
-    await withServices(async (services) => (await applyProjectFile(services, file)).join('\n'));
+    await withServices(async (services) => (await applyProjectFile(services, file)).join('\n'), { creates: true });
   });
 
 const accounts = () => import('./accounts.ts');
 const staff = cms.command('staff').description("manage the provider's own accounts");
 staff
+  .command('list')
+  .description('show the accounts and their status')
+  .action(() => withServices(async (services) => (await lists()).listStaff(services)));
+staff
   .command('add <email> <name...>')
   .description('create an account and print its invitation link')
   .action((email: string, name: string[]) =>
-    withServices(async (services) => (await accounts()).addStaff(services, email, name.join(' '))),
+    withServices(async (services) => (await accounts()).addStaff(services, email, name.join(' ')), { creates: true }),
   );
 for (const [verb, status] of [
   ['disable', 'disabled'],
@@ -70,10 +88,8 @@ cms
   .command('backup <file>')
   .description('write the database and media to one file, while the server runs')
   .action(async (file: string) => {
-    const { databaseUrl, dataDir } = readSettings(process.env);
-    // Otherwise a mistyped folder would replace a good backup with an empty one.
-    if (!databaseUrl && !existsSync(sqliteFile(dataDir)))
-      throw new Error(`There is no database in ${dataDir}. Check CMS_DATA_DIR`);
+    if (isFolder(file)) throw new Error(`${file} is a folder. Name a file in it, like backup.tar.gz`);
+    if (!isFolder(dirname(file))) throw new Error(`There is no folder ${dirname(file)}. Create it first`);
     const { backUp } = await import('../backup/backup.ts');
     await withServices(
       async (services) => `Wrote the database and ${await backUp(services, file)} media files to ${file}.`,

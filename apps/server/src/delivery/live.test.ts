@@ -187,6 +187,13 @@ test("the feed links to the site, and an item's words cannot break out of it", a
   expect(items.map(({ link }) => link)).toEqual(['https://demo.example/news/odd']);
 });
 
+test("a feed's links to places on the site carry the site's address", async ({ cms }) => {
+  await cms.create('news', live('Rooms', { body: '<p><a href="/rooms">See</a> href="/text"</p><img src="/old.jpg">' }));
+  const { body } = await cms.visitor.get(`${NEWS}.rss`);
+  expect(body).toContain('<a href="https://demo.example/rooms">See</a> href="/text"');
+  expect(body).toContain('<img src="https://demo.example/old.jpg"');
+});
+
 testWith({ onDisk: true })('a change on one server shows at once on another', async ({ cms }) => {
   const second = await startSecondServer(cms);
   onTestFinished(second.close);

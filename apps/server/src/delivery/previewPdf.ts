@@ -20,6 +20,7 @@ export function previewPdfRoutes(app: App, services: Services): void {
       schema: {
         summary: 'Where a preview links a PDF: to the file if it is live, or else to a page that says it is not yet',
         params: z.object({ project: z.string(), fileId: z.string().toLowerCase() }),
+        produces: ['text/html'],
       },
     },
     async ({ params: { project, fileId } }, reply) => {

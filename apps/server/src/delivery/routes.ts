@@ -2,7 +2,7 @@ import { createPreviewSchema, previewSchema, publicItemSchema } from '@cms/contr
 import { mediaQuerySchema } from '@cms/contract/files';
 import { pageQuerySchema, pageSchema } from '@cms/contract/paging';
 import * as z from 'zod';
-import { sendFile } from '../files/send.ts';
+import { sendFile, SERVED_TYPES } from '../files/send.ts';
 import { noContent, type App, type Routes } from '../http/app.ts';
 import { repeatWhileServing } from '../http/chores.ts';
 import { memberOf } from '../projects/caller.ts';
@@ -47,7 +47,14 @@ function liveRoutes(app: App, services: Services, editionOf: EditionOf): void {
 
   app.get(
     '/public/:project/:sectionKey.rss',
-    { config, schema: { summary: 'The RSS feed of a content section', params: sectionParams } },
+    {
+      config,
+      schema: {
+        summary: 'The RSS feed of a content section',
+        params: sectionParams,
+        produces: ['application/rss+xml'],
+      },
+    },
     async (request, reply) => {
       const { project, sectionKey } = request.params;
       const edition = await editionOf(project);
@@ -120,6 +127,7 @@ function previewRoutes(app: App, services: Services, editionOf: EditionOf): void
         summary: 'A photo of a previewed item',
         params: previewParams.extend({ fileId: z.string() }),
         querystring: mediaQuerySchema,
+        produces: SERVED_TYPES,
       },
     },
     async (request, reply) => {

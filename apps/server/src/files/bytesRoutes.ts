@@ -2,18 +2,19 @@ import { fileBytesQuerySchema, fileSchema, mediaQuerySchema, uploadQuerySchema }
 import multipart from '@fastify/multipart';
 import * as z from 'zod';
 import { idParams as params, type Routes } from '../http/app.ts';
+import { bytesSchema } from '../http/openapi.ts';
 import { accountOf, memberOf } from '../projects/caller.ts';
 import { requireLicence } from '../projects/member.ts';
 import { requirePlacement, sectionOfType } from './access.ts';
 import { addFile, idForKey } from './add.ts';
 import { uploaderFor, viewerOf } from './attachments.ts';
 import { multipartLimits, receiveUpload } from './multipart.ts';
-import { requireLiveFile, requireServedFile, sendContent } from './send.ts';
+import { requireLiveFile, requireServedFile, sendContent, SERVED_TYPES } from './send.ts';
 import { withStage } from './staging.ts';
 import { presentFile, requireFile } from './stored.ts';
 import { replaceContent } from './versions.ts';
 
-const consumes = ['multipart/form-data'];
+const filePart = { consumes: ['multipart/form-data'], body: z.object({ file: bytesSchema }) };
 
 /** The routes that take or give a file's bytes. */
 export const bytesRoutes: Routes = async (app, services) => {
@@ -26,7 +27,7 @@ export const bytesRoutes: Routes = async (app, services) => {
       config: { access: 'account', whileExpired: true },
       schema: {
         summary: 'Upload a photo or a PDF as the part "file"; the same id or Idempotency-Key makes no second file',
-        consumes,
+        described: { ...filePart, headers: z.object({ 'idempotency-key': z.string().optional() }) },
         querystring: uploadQuerySchema,
         response: { 200: fileSchema, 201: fileSchema },
       },
@@ -59,7 +60,7 @@ export const bytesRoutes: Routes = async (app, services) => {
       config: { access: 'member' },
       schema: {
         summary: 'Replace a file with the part "file", keeping its address and its earlier version',
-        consumes,
+        described: filePart,
         params,
         response: { 200: fileSchema },
       },
@@ -75,7 +76,12 @@ export const bytesRoutes: Routes = async (app, services) => {
     '/files/:id',
     {
       config: { access: 'account' },
-      schema: { summary: "A file's bytes, or with w a picture of it", params, querystring: fileBytesQuerySchema },
+      schema: {
+        summary: "A file's bytes, or with w a picture of it",
+        params,
+        querystring: fileBytesQuerySchema,
+        produces: SERVED_TYPES,
+      },
     },
     async (request, reply) => {
       const { params, query } = request;
@@ -93,6 +99,7 @@ export const bytesRoutes: Routes = async (app, services) => {
         summary: 'A file that a live item uses, or with w a picture of it',
         params: z.object({ project: z.string(), fileId: z.string().toLowerCase() }),
         querystring: mediaQuerySchema,
+        produces: SERVED_TYPES,
       },
     },
     async (request, reply) => {

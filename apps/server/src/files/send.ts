@@ -14,6 +14,8 @@ import { withEnding } from './names.ts';
 import { currentFiles, isLiveAt, requireFile, requireSeen, requireVersion, type FileRow } from './stored.ts';
 import { variantBytes, variantOf } from './variants.ts';
 
+export const SERVED_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'application/pdf'];
+
 const SERVED = ['files.name', 'storageKey', 'mime', 'sizeBytes', 'width', 'thumbhash'] as const;
 type Served = Pick<FileRow, 'name' | 'storageKey' | 'mime' | 'sizeBytes' | 'width' | 'thumbhash'>;
 type Audience = 'public' | 'private';

@@ -93,6 +93,46 @@ test('a removed or retyped field leaves the site, keeps its values, and returns 
   expect((await cms.visitor.get(before.cover.url)).status).toBe(200);
 });
 
+test('the report says what a change of fields means for stored records', async ({ cms }) => {
+  await applyExample(cms);
+  const report = await applyExample(cms, (_, { orders, news }) => {
+    orders.schema[1].required = 'true';
+    orders.schema[2].options = ['new', 'collected'];
+    orders.schema[3] = { key: 'deposit', label: 'Deposit', type: 'number', required: 'true' };
+    news.schema.push({ key: 'source', label: 'Source', type: 'text' });
+  });
+  expect(report.split('\n').filter((line) => line.startsWith('  '))).toEqual([
+    '  source is new, and public.',
+    '  paid is no longer shown. Its stored values are kept.',
+    '  due is now required. A record without it cannot be saved until it is filled in.',
+    '  status no longer offers baked. Records keep what they hold.',
+    '  deposit is new. A record without it cannot be saved until it is filled in.',
+  ]);
+});
+
+test('what is allowed but seldom meant is applied with a caution', async ({ cms }) => {
+  const cautions = /read-only|without www|no Preview/g;
+  const report = await applyExample(cms, (file) => {
+    Object.assign(file, { domain: 'www.nunez.example', siteUrl: undefined });
+    file.licence.expires = '2020-01-01';
+  });
+  expect(report.match(cautions)).toHaveLength(3);
+  const corrected = await applyExample(cms);
+  expect(corrected).toContain('The licence is now Standard, with 5 seats, until 2099-12-31.');
+  expect(corrected).not.toMatch(cautions);
+});
+
+test('an item that lacks a newly required field can still be taken off the site', async ({ cms }) => {
+  await applyExample(cms);
+  const { api, create } = await bakeryOf(cms);
+  const { id } = await create('news', live('Rye'));
+  await applyExample(cms, (_, { news }) => (news.schema[0].required = 'true'));
+  expect((await api.put(`/records/${id}`, { version: 1, values: { title: 'Spelt' } })).status).toBe(422);
+  expect((await api.put(`/records/${id}`, { version: 1, values: { state: 'draft' } })).status).toBe(200);
+  expect((await api.put(`/records/${id}`, { version: 2, values: { state: 'published' } })).status).toBe(422);
+  await expect(create('news', { state: 'draft' })).rejects.toThrow('title');
+});
+
 test('lists sort and filter by a changed schema', async ({ cms }) => {
   await applyExample(cms);
   const { api, ids, create } = await bakeryOf(cms);
@@ -149,6 +189,22 @@ test.for([
   ['[name, due, status]', '[name, date]', 'sections[3].listColumns[1]: This section has no field "date"'],
   ['body: <p>Tuesday', 'text: <p>Tuesday', 'sections[2].items[0].text: This section has no such field'],
   ['label: Orders', 'label: Orders: cakes', 'Nested mappings are not allowed'],
+  [
+    'timeZone: Europe/Madrid',
+    'timezone: Rome\ntimeZone: Europe/Rome',
+    'Choose from: key, name, domain, siteUrl, timeZone',
+  ],
+  ['label: Price', 'label: Price, in euros', '"in euros" has no value'],
+  ['label: Orders', 'label: Orders #2', '"#2" would be left out as a comment'],
+  ["'/news/{slug}'", '/news/{slug}', 'needs quotes'],
+  ['/news/{slug}', '/news/:slug', "Write {slug} where the item's address goes"],
+  ['/news/{slug}', '/news/[slug]', "Write {slug} where the item's address goes"],
+  [/manual: [^]*?notice\.\n/.exec(EXAMPLE)![0], 'manual: ./manual.md\n', 'manual: Write the text itself'],
+  [
+    'company:',
+    "webhook: { url: 'https://a.example', secret: '${WEBHOOK_SECRET_OF_BAKERY}' }\ncompany:",
+    'Write the secret itself',
+  ],
   ['Toledo', 'Toledo \ufffd', 'This is not UTF-8'],
   [LAST, `{ key: a, label: A, type: data, schema: [${manyFields(101, '')}] }`, 'at most 100 fields'],
   [LAST, `{ key: a, label: A, type: data, schema: [${manyFields(17, ', filterable: true')}] }`, 'At most 16 fields'],

@@ -5,6 +5,7 @@ import { noteSectionsChange } from '../projects/sections.ts';
 import type { Settings } from '../settings.ts';
 import { seatsUsed } from '../users/store.ts';
 import { applySections, type Switches } from './applySections.ts';
+import { cautionsAbout } from './cautions.ts';
 import { faultAt } from './faults.ts';
 import { inviteAdministrator } from './firstAdministrator.ts';
 import { createMissingItems } from './fixedItems.ts';
@@ -36,6 +37,8 @@ async function storeProject(trx: Queries, file: ProjectFile, report: string[]): 
     // Feeds show the name and the site's address.
     await noteSectionsChange(trx, stored.id);
     report.push("Updated the project's name, addresses or licence.");
+    if (differs(stored, terms))
+      report.push(`  The licence is now ${licence.plan}, with ${licence.seats} seats, until ${licence.expires}.`);
     if (domain !== stored.domain) report.push(`  Mailboxes now end in @${domain}, and no longer in @${stored.domain}.`);
   }
   return stored.id;
@@ -91,6 +94,7 @@ export async function applyProject(trx: Queries, settings: Settings, file: Proje
   if (report.length === 0) report.push(`The project "${file.key}" is already as the file says.`);
   const used = await seatsUsed(trx, projectId);
   if (used > file.licence.seats) report.push(`${used} users hold ${file.licence.seats} seats. Nobody was deactivated.`);
+  report.push(...cautionsAbout(file));
   report.push(...(await inviteAdministrator(trx, settings, projectId, file)));
   return { projectId, report };
 }

@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { isMap, isNode, isScalar, isSeq, LineCounter, parseDocument, type Document } from 'yaml';
-import type * as z from 'zod';
+import * as z from 'zod';
 import type { Services } from '../services.ts';
 import { applyProject } from './apply.ts';
 import { describeFault, ProjectFaults, ProjectFileError, type Fault, type Place } from './faults.ts';
 import { projectFileSchema, type ProjectFile } from './projectSchema.ts';
+import { slipsIn, type Slip } from './slips.ts';
 
 const MOST_FAULTS_SHOWN = 30;
 const SHAPES: Record<string, string> = { array: 'a list', object: 'keys with their values', string: 'one value' };
@@ -36,13 +37,15 @@ function offsetOf(document: Document, place: Place): number {
 }
 
 const wrongShape: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === 'unrecognized_keys' && issue.inst instanceof z.ZodObject)
+    return `There is no such setting. Choose from: ${Object.keys(issue.inst.shape).join(', ')}`;
   if (issue.code !== 'invalid_type') return undefined;
   return issue.input === undefined ? 'Required' : `Write ${SHAPES[issue.expected] ?? `a ${issue.expected}`} here`;
 };
 
 function faultsOf(issue: z.core.$ZodIssue): Fault[] {
   if (issue.code !== 'unrecognized_keys') return [{ place: issue.path, message: issue.message }];
-  return issue.keys.map((key) => ({ place: [...issue.path, key], message: 'There is no such setting' }));
+  return issue.keys.map((key) => ({ place: [...issue.path, key], message: issue.message }));
 }
 
 function parseProject(document: Document): ProjectFile {
@@ -58,16 +61,15 @@ export async function applyProjectFile({ db, settings }: Services, path: string)
   const lineCounter = new LineCounter();
   const options = { lineCounter, schema: 'failsafe', merge: true, prettyErrors: false };
   const document = parseDocument(await readText(path), { ...options, customTags: ['null'] });
-  const refusal = (faults: { offset: number; text: string }[]) => {
+  const refusal = (faults: Slip[]) => {
     const lines = faults
       .sort((a, b) => a.offset - b.offset)
       .map(({ offset, text }) => ({ ...lineCounter.linePos(offset), text }))
       .map(({ line, col, text }) => `${path}:${line}:${col}: ${text}`);
     return new ProjectFileError(lines.slice(0, MOST_FAULTS_SHOWN).join('\n'));
   };
-  // One slip of syntax sets off many errors, and only the first is sure.
-  const [slip] = document.errors;
-  if (slip) throw refusal([{ offset: slip.pos[0], text: `This is not valid YAML or JSON: ${slip.message}` }]);
+  const slips = slipsIn(document);
+  if (slips.length > 0) throw refusal(slips);
 
   try {
     const project = parseProject(document);

@@ -7,6 +7,7 @@ import { rebuildSection } from '../records/derived.ts';
 import { slotsOf } from '../records/slots.ts';
 import { holdsRecords } from '../records/stored.ts';
 import { faultAt } from './faults.ts';
+import { fieldNotes } from './fieldNotes.ts';
 import type { SectionEntry } from './sectionSchema.ts';
 
 /** By section key, whether the file has it on. One that the file has dropped counts as off. */
@@ -32,14 +33,6 @@ function refuseChangeOfType(entry: SectionEntry, index: number, all: StoredSecti
   }
   const twin = !stored && !holdsRecords(entry) && all.find(({ type }) => type === entry.type);
   if (twin) throw faultAt([...place, 'key'], `The project's ${entry.type} section has the key "${twin.key}". Keep it`);
-}
-
-function fieldNotes(stored: StoredSection, entry: SectionEntry): string[] {
-  return fieldsOf(stored).flatMap(({ key, type }) => {
-    const now = fieldsOf(entry).find((field) => field.key === key);
-    if (now?.type === type) return [];
-    return [`  ${key} is ${now ? `now of type ${now.type}` : 'no longer shown'}. Its stored values are kept.`];
-  });
 }
 
 async function updateSection(trx: Queries, stored: StoredSection, entry: SectionEntry, order: number, on: boolean) {

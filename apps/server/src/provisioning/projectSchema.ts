@@ -30,6 +30,20 @@ const siteUrlSchema = webAddressSchema
   .refine((url) => !/[?#]/.test(url), 'Leave out the part from ? or #')
   .transform((url) => new URL(url).href.replace(/\/+$/, ''));
 
+const manualSchema = optionalTextSchema(1_000_000).refine(
+  (text) => !/^\S+\.(md|markdown|txt)$/i.test(text),
+  'Write the text itself here, indented under "manual: |". A file is not read',
+);
+
+// Taken as it stands, a placeholder would be a secret that anyone can guess.
+const secretSchema = z
+  .string()
+  .refine((secret) => !/^\$(\{.*\}|\(.*\)|[A-Z_]+)$|openssl rand/.test(secret), {
+    error: 'Write the secret itself, such as what openssl rand -hex 32 prints. Variables are not filled in',
+    abort: true,
+  })
+  .min(16, 'Use at least 16 characters');
+
 function checkSections(sections: SectionEntry[], report: Report): void {
   const keys = sections.map(({ key }) => key);
   for (const index of repeatsIn(keys)) report([index, 'key'], 'Another section has this key');
@@ -60,10 +74,8 @@ export const projectFileSchema = z.strictObject({
   administrator: z.strictObject({ name: personNameSchema, email: emailSchema }).optional(),
   company: companySchema.default({}),
   legalTexts: z.array(legalTextSchema).default([]),
-  manual: optionalTextSchema(1_000_000).default(''),
-  webhook: z
-    .strictObject({ url: webAddressSchema, secret: z.string().min(16, 'Use at least 16 characters') })
-    .optional(),
+  manual: manualSchema.default(''),
+  webhook: z.strictObject({ url: webAddressSchema, secret: secretSchema }).optional(),
   sections: z
     .array(sectionEntrySchema)
     .min(1, 'List at least one section')

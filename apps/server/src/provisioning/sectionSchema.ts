@@ -56,6 +56,10 @@ const contentSchema = z.strictObject({
     .string()
     .trim()
     .regex(/^\/[^\s{}]*(\{slug\}[^\s{}]*)?$/, 'Write a path on the site, like /news/{slug}')
+    .refine(
+      (path) => !/\/(:\w+|\[\w+\]|\$slug|<\w+>)/.test(path),
+      "Write {slug} where the item's address goes, like /news/{slug}",
+    )
     .optional(),
 });
 

@@ -30,6 +30,10 @@ async function requireTarget(trx: Queries, member: Member, key: string, sectionK
   if (!target) throw invalid({ [key]: `This record is not in ${section.label}` });
 }
 
+/** Taking an item off the site must work also when a field that it lacks has since become required. */
+const onlyWithdraws = ({ content }: StoredSection, stored: Values, { state, ...others }: Values) =>
+  content && stored.state && (state === 'draft' || state === 'archived') && Object.keys(others).length === 0;
+
 /** Turns what a caller sent into the changes that may be stored: valid, cleaned, and pointing only at what the caller may use. */
 export async function acceptChanges(
   trx: Queries,
@@ -40,7 +44,8 @@ export async function acceptChanges(
 ): Promise<Values> {
   if (Object.keys(entered).length > 10 * limits.fieldsPerSection)
     throw invalid({ values: 'There are more values than a section can have fields' });
-  const fields = fieldsOf(section);
+  const withdraws = onlyWithdraws(section, stored, entered);
+  const fields = fieldsOf(section).filter(({ key }) => !withdraws || key === 'state');
   const checked = parseOrRefuse(changesSchema(fields, stored), entered);
 
   const changes: Values = {};

@@ -45,7 +45,7 @@ export const statsRoutes: Routes = (app, { db }) => {
 
   app.get(
     '/public/:project/stats.js',
-    { config, schema: { summary: "The cookieless counter for a site's pages", params } },
+    { config, schema: { summary: "The cookieless counter for a site's pages", params, produces: ['text/javascript'] } },
     async (request, reply) => {
       await requireProject(request.params.project);
       return reply

@@ -47,6 +47,7 @@ export const setPasswordRoutes: Routes = async (app, { db }) => {
     schema: {
       summary: 'The page behind an invitation or a password reset',
       querystring: z.object({ token: z.string().catch('') }),
+      produces: ['text/html'],
     },
     async handler({ method, query: { token }, body, ip }, reply) {
       reply.header('cache-control', 'no-store');
