@@ -9,7 +9,7 @@ export const mailboxLimits = { localPartCharacters: 64, forwards: 10, quotaMb: {
 
 const { min: shortest, max: longest } = limits.passwordCharacters;
 
-export const mailboxPasswordSchema = z
+const mailboxPasswordSchema = z
   .string(messages.required)
   .overwrite(normalized)
   .refine((password) => [...password].length >= shortest, `At least ${shortest} characters`)

@@ -33,7 +33,7 @@ export type TicketPage = z.infer<typeof ticketPageSchema>;
 export const ticketQuerySchema = pageQuerySchema.extend({ status: statusSchema.optional() });
 export type TicketQuery = z.infer<typeof ticketQuerySchema>;
 
-export const attachmentSchema = z.object({
+const attachmentSchema = z.object({
   id: z.string(),
   name: z.string(),
   mime: z.string(),

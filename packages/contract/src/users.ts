@@ -4,7 +4,7 @@ import { levelSchema } from './sections.ts';
 import { emailSchema, requiredTextSchema } from './text.ts';
 
 /** Staff accounts are made only by the provider's own command. */
-export const projectRoleSchema = z.enum(['admin', 'member'], 'Choose admin or member');
+const projectRoleSchema = z.enum(['admin', 'member'], 'Choose admin or member');
 
 export const personNameSchema = requiredTextSchema(100).overwrite((name) => name.replace(/\s+/g, ' '));
 
@@ -17,7 +17,7 @@ export const invitationSchema = z.object({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
-export const passwordLinkSchema = z.object({
+const passwordLinkSchema = z.object({
   /** Null once it has been e-mailed: only its owner then holds it. */
   link: z.string().nullable(),
   delivery: z.enum(['emailed', 'no_mail_server', 'mail_failed']),

@@ -25,7 +25,7 @@ export const blankState: EditState = { base: { version: 0, values: {} }, edits: 
 
 export const valuesOf = ({ base, edits }: EditState): Values => ({ ...base.values, ...edits });
 export const savedValuesOf = ({ base, pending }: EditState): Values => ({ ...base.values, ...pending?.changes });
-export const unsavedOf = (state: EditState): Values => differences(savedValuesOf(state), valuesOf(state));
+const unsavedOf = (state: EditState): Values => differences(savedValuesOf(state), valuesOf(state));
 
 /** Whether something would be lost with this device. */
 export const isUnsaved = (state: EditState): boolean => !isEmpty(unsavedOf(state));

@@ -12,7 +12,7 @@ const isPublished = (section: ManifestSection, { values }: Pick<StoredRecord, 'v
   !!section.content && values.state === 'published';
 
 /** Runs a write that has no form. Answers whether it was made, and has told the user if it was not. */
-export async function tryWrite(write: () => Promise<unknown>): Promise<boolean> {
+async function tryWrite(write: () => Promise<unknown>): Promise<boolean> {
   if (!requireOnline()) return false;
   try {
     await write();

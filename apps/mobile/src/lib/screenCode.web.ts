@@ -5,6 +5,18 @@ import { queryClient } from '@/services/queryClient';
 
 const FIRST_WAIT_MS = 1000;
 const BUSY_WAIT_MS = 300;
+/** Running a screen's code would slow what a tap is opening, or the next key. */
+const AFTER_INPUT_MS = 1200;
+/** The editor's frame tells of its keys by messages. */
+const INPUT_EVENTS = ['pointerup', 'keydown', 'message'];
+
+const pause = (ms: number) => new Promise((resolve) => setTimeout(resolve, ms));
+
+/** Code that can wait leaves the link to the first screen. */
+export async function whenFirstScreenIsIn(): Promise<void> {
+  await pause(FIRST_WAIT_MS);
+  while (queryClient.isFetching() > 0) await pause(BUSY_WAIT_MS);
+}
 
 // What a connection lost in the middle of work is most likely to need.
 const isEveryday = (route: string) => /^\.\/(content|data|\(tabs\))\//.test(route);
@@ -14,6 +26,9 @@ export function prefetchScreens(): () => void {
   const waiting = __DEV__ ? [] : routes.keys().sort((a, b) => Number(isEveryday(b)) - Number(isEveryday(a)));
   let timer = setTimeout(next, FIRST_WAIT_MS);
   const stopListening = onReconnect(() => after(FIRST_WAIT_MS));
+  let inputAt = -Infinity;
+  const noteInput = () => (inputAt = performance.now());
+  for (const type of INPUT_EVENTS) window.addEventListener(type, noteInput, true);
 
   function after(wait: number) {
     clearTimeout(timer);
@@ -22,7 +37,8 @@ export function prefetchScreens(): () => void {
 
   async function next() {
     if (!isOnline()) return;
-    if (queryClient.isFetching() > 0) return after(BUSY_WAIT_MS);
+    const givesWay = !isEveryday(waiting[0] ?? '') && performance.now() < inputAt + AFTER_INPUT_MS;
+    if (givesWay || queryClient.isFetching() > 0) return after(BUSY_WAIT_MS);
     const route = waiting.shift();
     if (route === undefined) return;
     if (!isEveryday(route)) preloadEditorPage();
@@ -38,6 +54,7 @@ export function prefetchScreens(): () => void {
     waiting.length = 0;
     clearTimeout(timer);
     stopListening();
+    for (const type of INPUT_EVENTS) window.removeEventListener(type, noteInput, true);
   };
 }
 

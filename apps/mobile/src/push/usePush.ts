@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { whenFirstScreenIsIn } from '@/lib/screenCode';
 import { onReconnect } from '@/stores/connection';
 import { useUserId } from '@/stores/session';
 
@@ -18,7 +19,7 @@ function loadAndStart(userId: string): () => void {
       })
       .catch(() => undefined);
   const stopRetrying = onReconnect(load);
-  void load();
+  void whenFirstScreenIsIn().then(load);
   return () => {
     wanted = false;
     stopRetrying();

@@ -3,7 +3,7 @@ import { imageWidths, type StoredFile } from '@cms/contract/files';
 export type FileRef = Pick<StoredFile, 'id' | 'version' | 'deletedAt'>;
 
 /** The smallest served width that covers these pixels. */
-export const servedWidth = (pixels: number): number =>
+const servedWidth = (pixels: number): number =>
   imageWidths.find((width) => width >= pixels) ?? Math.max(...imageWidths);
 
 /** The version is in the address, so that no cache can show replaced bytes. */

@@ -32,7 +32,7 @@ export async function issueTokens(
   return { access_token: access, refresh_token: refresh, token_type: 'Bearer', expires_in: ACCESS_SECONDS };
 }
 
-export async function endFamily(trx: Queries, familyId: string): Promise<void> {
+async function endFamily(trx: Queries, familyId: string): Promise<void> {
   for (const table of ['accessTokens', 'refreshTokens'] as const)
     await trx.deleteFrom(table).where('familyId', '=', familyId).execute();
 }
