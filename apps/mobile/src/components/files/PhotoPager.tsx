@@ -61,7 +61,7 @@ export function PhotoPager({ ids, index, onIndex, stage, photo }: PhotoPagerProp
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(space.xl)
-    .onEnd((tap) => zoomTo(scale.get() > 1 ? 1 : ZOOM.doubleTap, tap.x, tap.y, true));
+    .onEnd((tap) => zoomTo(scale.get() > ZOOM.noticeable ? 1 : ZOOM.doubleTap, tap.x, tap.y, true));
   const pan = Gesture.Pan()
     .averageTouches(true)
     .onChange(({ changeX, changeY, numberOfPointers }) => {

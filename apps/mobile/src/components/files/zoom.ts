@@ -1,6 +1,6 @@
 import type { Size } from '@/uploads/formats';
 
-export const ZOOM = { most: 5, doubleTap: 2.5 };
+export const ZOOM = { noticeable: 1.1, most: 5, doubleTap: 2.5 };
 const SWIPE_SHARE = 0.3;
 /** Seconds of a fling that count towards its distance. */
 const FLING = 0.15;
