@@ -1,8 +1,8 @@
 import { NOT_IN_MANUAL } from '@cms/contract/assistant';
 import type { Page } from '@playwright/test';
+import { button } from './support/records.ts';
 import { expect, signInWith, test } from './support/test.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const heading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const source = (page: Page, title: string) => button(page, `${title}, Source in your manual`);
 const field = (page: Page) => page.getByLabel('Your question');

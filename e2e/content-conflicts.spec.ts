@@ -12,7 +12,7 @@ import {
   title,
   write,
 } from './support/content.ts';
-import { button, entry, open } from './support/records.ts';
+import { button, open } from './support/records.ts';
 import { textBox } from './support/richText.ts';
 import { expect, test } from './support/test.ts';
 
@@ -128,7 +128,7 @@ test('Delete asks, offers Undo, and leaves the item in the Trash', async ({ page
   await cms.create('news', { ...menu, state: 'published' });
   await open(page, 'News');
   async function remove() {
-    await entry(page, 'Menu').click();
+    await button(page, 'Menu').click();
     await fromMenu(page, 'Delete');
     await expect(dialog(page, 'Delete “Menu”?')).toContainText('It leaves your website at once');
     await button(dialog(page, 'Delete “Menu”?'), 'Delete').click();

@@ -4,7 +4,7 @@ import type { TestServer } from '../apps/server/test/server.ts';
 import { dialog, onSite, shown, title, write } from './support/content.ts';
 import { test as demoTest } from './support/demo.ts';
 import { choose, given, store } from './support/files.ts';
-import { button, entry, open } from './support/records.ts';
+import { button, open } from './support/records.ts';
 import { textFrame } from './support/richText.ts';
 import { expect, test } from './support/test.ts';
 
@@ -36,7 +36,7 @@ test('A list shows each state, narrows by chip and by words, and shows a save on
   await page.getByRole('searchbox', { name: 'Search' }).fill('CAFE');
   await expect(rows(page)).toHaveText([/Lunch/]);
 
-  await entry(page, 'Lunch').click();
+  await button(page, 'Lunch').click();
   await title(page).fill('Brunch');
   await button(page, 'Update').click();
   await expect(shown(page, 'All changes saved')).toBeVisible();
@@ -49,10 +49,10 @@ test('A reader sees the item rendered, with no control that changes it', async (
   await signIn('reader');
   await open(page, 'News');
   await expect(button(page, /^(New|Trash)$/)).toHaveCount(0);
-  await entry(page, 'Lunch').click();
+  await button(page, 'Lunch').click();
   await expect(textFrame(page).getByRole('heading', { name: 'Starters' })).toBeVisible();
   await expect(page.getByRole('textbox')).toHaveCount(0);
-  await expect(button(page, /^(Save|Publish|Preview|More|Cover photo)$/)).toHaveCount(0);
+  await expect(button(page, /^(Save|Publish|Preview|More|Cover photo)(,|$)/)).toHaveCount(0);
 });
 
 demoTest(
@@ -61,12 +61,12 @@ demoTest(
     await signIn('editor');
     await open(page, 'Site texts');
     await expect(button(page, /^(New|Trash)$/)).toHaveCount(0);
-    await entry(page, (await cms.visitor.get('/public/demo/texts/headline')).body.title).click();
+    await button(page, (await cms.visitor.get('/public/demo/texts/headline')).body.title).click();
     await write(page, ' Dogs are welcome.');
     await expect(page.getByLabel(/^(Address|Publish date)$/)).toHaveCount(0);
     await button(page, 'More').click();
     await expect(button(page, 'Discard changes')).toBeVisible();
-    await expect(button(page, /^(Unpublish|Archive|Delete)$/)).toHaveCount(0);
+    await expect(button(page, /^(Unpublish|Archive|Delete)(,|$)/)).toHaveCount(0);
     await button(page, 'Close').click();
     await button(page, 'Update').click();
     await expect(shown(page, 'All changes saved')).toBeVisible();

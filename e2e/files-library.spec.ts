@@ -14,7 +14,7 @@ import {
 import { button } from './support/records.ts';
 import { expect, test } from './support/test.ts';
 
-const tiles = (page: Page) => button(page, /\.(jpg|pdf)$/);
+const tiles = (page: Page) => button(page, /\.(jpg|pdf), /);
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name }).click();
 
 test('search and filters narrow the grid', async ({ page, cms, signIn }) => {
@@ -50,7 +50,7 @@ test('a library of 10,000 draws a few screens of tiles and fetches thumbnails on
   await page.mouse.move(200, 600);
   await expect(async () => {
     await page.mouse.wheel(0, 6000);
-    expect(await button(page, /^Photo \d{4}\.jpg$/).count()).toBeGreaterThan(0);
+    expect(await button(page, /^Photo \d{4}\.jpg, /).count()).toBeGreaterThan(0);
   }).toPass({ intervals: [100], timeout: 90_000 });
   expect(await tiles(page).count()).toBeLessThan(80);
   await expect.poll(() => drawnWidth(page.locator('body'))).toBeGreaterThan(0);

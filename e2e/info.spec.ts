@@ -1,7 +1,5 @@
-import type { Page } from '@playwright/test';
+import { button } from './support/records.ts';
 import { expect, test } from './support/test.ts';
-
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 test('An administrator edits the company data, and a reader reads it with the legal texts', async ({
   page,

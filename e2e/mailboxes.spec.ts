@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/records.ts';
 import { expect, test } from './support/test.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const text = (page: Page, words: string) => page.getByText(words, { exact: true }).filter({ visible: true });
 const tab = (page: Page, name: string) => page.getByRole('tablist', { name: 'Mailbox' }).getByRole('tab', { name });

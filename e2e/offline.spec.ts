@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/records.ts';
 import { expect, test } from './support/test.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const banner = (page: Page) => page.getByText('Offline', { exact: true }).filter({ visible: true });
 
 /** Everything that the browser keeps of the server's answers, as text. */

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { TestServer } from '../apps/server/test/server.ts';
-import { button, entry, open, textbox } from './support/records.ts';
+import { button, open, textbox } from './support/records.ts';
 import { expect, test } from './support/test.ts';
 
 const BOOKING = { name: 'Anna Rossi', date: '2027-03-01', guests: 2 };
@@ -62,7 +62,7 @@ test('Acceptance check 3: a reader gets no edit or delete controls, and a forced
   ).toHaveCount(0);
   await button(page, 'More').click();
   await expect(page.getByRole('dialog').getByRole('button')).toHaveCount(3);
-  await expect(button(page, /^(Close|PDF sheet|History)$/)).toHaveCount(3);
+  await expect(button(page, /^(Close|PDF sheet|History)(,|$)/)).toHaveCount(3);
 
   const forced = await cms.as('reader').put(`/records/${id}`, { version: 1, values: { guests: 9 } });
   expect(forced.status).toBe(403);
@@ -224,7 +224,7 @@ test('a customer is saved with rich text and a photo', async ({ cms, page, signI
   await page.frameLocator('iframe[title="Notes"]').getByRole('textbox').fill('Prefers the lake side');
   await button(page, 'Save').click();
 
-  await expect(entry(page, 'Zoë Núñez')).toBeVisible();
+  await expect(button(page, 'Zoë Núñez')).toBeVisible();
   await expectStored(cms, id, { notes: '<p>Prefers the lake side</p>', photo: expect.any(String) });
 });
 
@@ -265,7 +265,7 @@ test('Delete asks first, and the record can be brought back', async ({ cms, page
   await expect(page.getByText('No records yet')).toBeVisible();
 
   await button(page, 'Undo').click();
-  await expect(entry(page, 'Anna Rossi')).toBeVisible();
+  await expect(button(page, 'Anna Rossi')).toBeVisible();
 });
 
 test('an editor whose right was taken away is told so, and the form turns read-only', async ({ cms, page, signIn }) => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, entry, open, textbox } from './support/records.ts';
+import { button, open, textbox } from './support/records.ts';
 import { expect, signInWith, test } from './support/test.ts';
 
 const BOOKINGS = [
@@ -35,7 +35,7 @@ test('Acceptance check 1: a new account signs in, sees its tiles, and each data 
   await signInWith(page, account);
   await button(page, 'Not now').click();
 
-  for (const tile of ['News', 'Files', 'Statistics', 'Info']) await expect(entry(page, tile)).toBeVisible();
+  for (const tile of ['News', 'Files', 'Statistics', 'Info']) await expect(button(page, tile)).toBeVisible();
   for (const section of ['Bookings', 'Customers']) {
     await open(page, section);
     await expect(page.getByText('No records yet')).toBeVisible();
@@ -150,13 +150,13 @@ test('a long list comes in pages of 30 as it is scrolled', async ({ cms, page, s
   });
   await signIn('reader');
   await open(page, 'Bookings');
-  await expect(entry(page, 'Guest 65')).toBeVisible();
+  await expect(button(page, 'Guest 65')).toBeVisible();
   expect([...pagesAsked]).toEqual(['1']);
 
   await page.mouse.move(200, 600);
   await expect(async () => {
     await page.mouse.wheel(0, 1200);
-    await expect(entry(page, 'Guest 1')).toBeInViewport({ timeout: 500 });
+    await expect(button(page, 'Guest 1')).toBeInViewport({ timeout: 500 });
   }).toPass();
   expect([...pagesAsked]).toEqual(['1', '2', '3']);
   await expect(page.getByRole('heading', { name: 'Bookings' })).toBeInViewport();

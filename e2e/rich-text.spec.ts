@@ -4,10 +4,9 @@ import sharp from 'sharp';
 import { cleanHtml } from '../apps/server/src/html/clean.ts';
 import { anyHtml, PDF_ID, PHOTO_ID, tagSoup } from '../packages/contract/test/anyHtml.ts';
 import { hasPasteSamples, pasteSamples, readPasteSample } from '../packages/contract/test/pasteSamples.ts';
+import { button } from './support/records.ts';
 import { paste, textBox, textFrame } from './support/richText.ts';
 import { expect, test as base } from './support/test.ts';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 /** `open` shows a news item in the editor, and gives the function that saves it and expects its stored body. */
 const test = base.extend<{ open: (body: string) => Promise<(body: string | RegExp) => Promise<void>> }>({

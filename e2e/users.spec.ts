@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
+import { button } from './support/records.ts';
 import { expect, signInWith, test } from './support/test.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const inDialog = (page: Page, name: string | RegExp) => page.getByRole('dialog').getByRole('button', { name });
 const comeToForeground = (page: Page) => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 

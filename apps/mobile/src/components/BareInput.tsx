@@ -2,6 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, use, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fontFor } from '@/theme/fonts';
+import { useMaxScale } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
 import { usePalette, useScheme } from '@/theme/usePalette';
@@ -20,12 +21,13 @@ export function BareInput({ label, mono, style, ref, ...props }: BareInputProps)
   const colors = usePalette();
   const scheme = useScheme();
   const insideSheet = use(InsideSheet);
+  const maxScale = useMaxScale(typeScale.row.maxScale);
   const shared = {
     'aria-label': label,
     placeholderTextColor: colors.faint,
     cursorColor: colors.accent,
     keyboardAppearance: scheme,
-    maxFontSizeMultiplier: typeScale.row.maxScale,
+    maxFontSizeMultiplier: maxScale,
     ...props,
     style: [styles.input, fontFor(props.value ?? '', '400', mono), { color: colors.text }, style],
   };

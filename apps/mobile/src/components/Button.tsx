@@ -22,6 +22,8 @@ interface ButtonProps {
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
+  /** Where the label has no room. It stays the accessible name. */
+  iconOnly?: boolean;
   /** A rounded call to action, 44 tall. */
   pill?: boolean;
   /** Shares a row's width with its neighbours. */
@@ -49,9 +51,11 @@ export function Button({ label, onPress, variant = 'primary', icon, pill, grow, 
     >
       <View style={[styles.content, busy && styles.hidden]}>
         {icon && <Icon name={icon} size={18} tone={tone} />}
-        <Text variant="row" weight="600" tone={tone} centered style={styles.label}>
-          {label}
-        </Text>
+        {!props.iconOnly && (
+          <Text variant="row" weight="600" tone={tone} centered style={styles.label}>
+            {label}
+          </Text>
+        )}
       </View>
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} style={styles.spinner} />}
     </Touchable>

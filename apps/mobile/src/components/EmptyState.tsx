@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -17,11 +17,16 @@ interface EmptyStateProps {
   children?: ReactNode;
 }
 
+const ROOM_FOR_ICON = 660;
+
 export function EmptyState({ icon, title, message, action, inCard, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  // Under a title and a search field, a small phone has room for the words and the button only.
+  const tight = !inCard && height / fontScale < ROOM_FOR_ICON;
   return (
-    <View style={[styles.block, inCard ? styles.card : styles.page]}>
-      <Icon name={icon} size={inCard ? 34 : 48} tone="faint" />
+    <View style={[styles.block, inCard ? styles.card : styles.page, tight && styles.tight]}>
+      {!tight && <Icon name={icon} size={inCard ? 34 : 48} tone="faint" />}
       <Text variant={inCard ? 'row' : 'heading'} role="heading" aria-level={2} centered style={styles.title}>
         {title}
       </Text>
@@ -39,6 +44,7 @@ export function EmptyState({ icon, title, message, action, inCard, children }: E
 const useStyles = makeStyles((colors) => ({
   block: { alignItems: 'center', justifyContent: 'center', gap: space.sm, padding: space.xl },
   page: { flexGrow: 1, minHeight: 340 },
+  tight: { minHeight: 0, padding: space.lg },
   card: { ...cardSurface(colors), minHeight: 220 },
   title: { marginTop: space.xs },
   message: { maxWidth: 280 },

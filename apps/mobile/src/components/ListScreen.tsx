@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { ScreenFrame, type ScreenProps } from '@/components/ScreenFrame';
 import { Spinner } from '@/components/Spinner';
 import { useScreenScroll } from '@/components/useScreenScroll';
+import { useLargeText } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 
 // Wrapping a component for Reanimated loses its type parameter.
@@ -15,6 +16,8 @@ const AnimatedList = Animated.createAnimatedComponent(FlashList) as <Item>(
 ) => ReactElement;
 
 const MAX_COLUMNS = 8;
+/** Wider tiles leave room for the enlarged names under them. */
+const LARGE_TILES = 1.4;
 
 /** The part of an infinite query that paging needs. */
 export interface Paging {
@@ -56,6 +59,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   } = props;
   const { bottom } = useSafeAreaInsets();
   const { scrollY, scrollerProps, refreshControl } = useScreenScroll(frame.onRefresh);
+  const tileScale = useLargeText() ? LARGE_TILES : 1;
   const hasItems = !!items?.length;
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
@@ -67,7 +71,7 @@ export function ListScreen<Item>(props: ListScreenProps<Item>) {
   return (
     <ScreenFrame wide={tileWidth !== undefined} {...frame} scrollY={scrollY}>
       {({ top, side, width }) => {
-        const columns = tileWidth ? Math.min(Math.max(Math.round(width / tileWidth), 1), MAX_COLUMNS) : 1;
+        const columns = tileWidth ? Math.min(Math.max(Math.round(width / (tileWidth * tileScale)), 1), MAX_COLUMNS) : 1;
         // Cells reach into the gutter, so that a flat row can be pressed from edge to edge.
         const inset = tileWidth ? space.xs : space.lg;
         const cell = { paddingHorizontal: inset, paddingBottom: gap };

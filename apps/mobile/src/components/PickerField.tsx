@@ -19,7 +19,7 @@ interface PickerFieldProps extends FieldFrameProps {
 
 /** Looks like a text field, and opens a picker. */
 export function PickerField(props: PickerFieldProps) {
-  const { text, placeholder = 'Choose', icon = 'chevron-down', onPress, onClear, ...frame } = props;
+  const { text, placeholder = 'Not set', icon = 'chevron-down', onPress, onClear, ...frame } = props;
   const styles = useStyles();
   return (
     <FieldFrame {...frame}>

@@ -4,6 +4,7 @@ import { Icon, IconWell, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { cardSurface, hairline } from '@/theme/surfaces';
+import { useLargeText } from '@/theme/textSize';
 import { layout, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -13,8 +14,10 @@ interface RowProps {
   /** `card` stands alone, `flat` lies in a list with a hairline below, `plain` goes in a divided Card. */
   variant?: 'card' | 'flat' | 'plain';
   icon?: IconName;
-  /** In place of the icon: a thumbnail, an avatar. */
+  /** In place of the icon: a thumbnail. */
   leading?: ReactNode;
+  /** In place of the icon: an Avatar. It lies over the pressable area, so that its letters are no part of the label. */
+  avatar?: ReactNode;
   /** A count, size or time, in mono at the end. */
   value?: string;
   /** Something to look at, such as a badge. Put its words in `label`. */
@@ -35,23 +38,31 @@ interface RowProps {
 export function Row({ title, subtitle, variant = 'card', value, action, onPress, danger, ...props }: RowProps) {
   const styles = useStyles();
   const chevron = props.chevron ?? (!!onPress && variant !== 'flat' && !action && !danger);
-  const bodyStyle = [styles.body, !!action && styles.beforeAction];
+  const large = useLargeText();
+  const lines = large ? 4 : 2;
+  const bodyStyle = [styles.body, !!props.avatar && styles.afterAvatar, !!action && styles.beforeAction];
+  const end = (
+    <>
+      {value ? <Text variant="mono">{value}</Text> : null}
+      {props.trailing}
+    </>
+  );
   const content = (
     <>
-      {props.leading ?? (props.icon && <IconWell name={props.icon} tone={danger ? 'danger' : 'accent'} />)}
+      {props.leading ?? (props.icon && !large && <IconWell name={props.icon} tone={danger ? 'danger' : 'accent'} />)}
       <View style={styles.words}>
-        <Text variant="row" tone={danger ? 'danger' : 'text'} numberOfLines={2}>
+        <Text variant="row" tone={danger ? 'danger' : 'text'} numberOfLines={lines}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="note" numberOfLines={2}>
+          <Text variant="note" numberOfLines={lines}>
             {subtitle}
           </Text>
         ) : null}
         {props.children}
+        {large && <View style={styles.under}>{end}</View>}
       </View>
-      {value ? <Text variant="mono">{value}</Text> : null}
-      {props.trailing}
+      {!large && end}
       {chevron && <Icon name="chevron-forward" size={18} tone="faint" />}
     </>
   );
@@ -70,6 +81,7 @@ export function Row({ title, subtitle, variant = 'card', value, action, onPress,
       ) : (
         <View style={bodyStyle}>{content}</View>
       )}
+      {props.avatar && <View style={styles.avatar}>{props.avatar}</View>}
       {action}
     </View>
   );
@@ -90,6 +102,9 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: 10,
   },
+  avatar: { position: 'absolute', left: space.lg, pointerEvents: 'none' },
+  afterAvatar: { paddingLeft: space.lg + layout.avatar + space.md },
+  under: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   beforeAction: { paddingRight: space.sm },
   words: { flex: 1, gap: 2 },
 }));

@@ -10,6 +10,7 @@ import { ScreenNotices, ScreenStatus } from '@/components/ScreenNotices';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { titleGeometry } from '@/components/titleGeometry';
 import { centredColumn, hairline } from '@/theme/surfaces';
+import { CONTROL_SCALE, TextScaleLimit } from '@/theme/textSize';
 import { layout, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -93,7 +94,7 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
             {Platform.OS === 'web' && props.onRefresh && (
               <IconButton label="Refresh" icon="refresh" tone="supporting" onPress={props.onRefresh} />
             )}
-            {props.actions}
+            <TextScaleLimit value={CONTROL_SCALE}>{props.actions}</TextScaleLimit>
           </View>
         </View>
       </View>
@@ -104,8 +105,10 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
         <Animated.View style={[styles.raised, styles.underline, raised]} />
         {(notices || props.pinned) && (
           <View style={[styles.pinnedColumn, column]}>
-            {notices}
-            {props.pinned}
+            <TextScaleLimit value={CONTROL_SCALE}>
+              {notices}
+              {props.pinned}
+            </TextScaleLimit>
           </View>
         )}
       </Animated.View>
@@ -123,7 +126,7 @@ export function ScreenFrame({ title, subtitle, back = true, scrollY, children, .
         })}
       </View>
       <View style={styles.footer} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
-        {props.footer}
+        <TextScaleLimit value={CONTROL_SCALE}>{props.footer}</TextScaleLimit>
       </View>
     </View>
   );

@@ -5,7 +5,8 @@ import { Touchable } from '@/components/Touchable';
 import { haptics } from '@/lib/haptics';
 import { easeOut } from '@/theme/motion';
 import { cardSurface, hairline } from '@/theme/surfaces';
-import { radius, space } from '@/theme/tokens';
+import { CONTROL_SCALE } from '@/theme/textSize';
+import { radius } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
 interface SegmentsProps<Value> {
@@ -49,7 +50,12 @@ export function Segments<Value>({ label, options, value, onChange, kind = 'choic
             onChange(option.value);
           }}
         >
-          <Text weight="500" tone={index === chosen ? 'onAccentSoft' : 'supporting'} centered>
+          <Text
+            weight="500"
+            tone={index === chosen ? 'onAccentSoft' : 'supporting'}
+            maxFontSizeMultiplier={CONTROL_SCALE}
+            centered
+          >
             {option.label}
           </Text>
         </Touchable>
@@ -68,5 +74,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentSoft,
   },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: space.sm, borderRadius: radius.full },
+  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.full },
 }));

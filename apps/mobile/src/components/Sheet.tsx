@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { InsideSheet } from '@/components/BareInput';
 import { IconButton } from '@/components/IconButton';
 import { Layer } from '@/components/Layer';
+import { keyboardScroller } from '@/components/keyboardScroller';
 import { useFrontLayer } from '@/components/layers';
 import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
@@ -94,7 +95,7 @@ function SheetPanel({ open, inFront, onClose, title, footer, tall, children }: S
           onClose={open ? onClose : undefined}
           style={[styles.panel, { marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }]}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" {...keyboardScroller('Sheet content')}>
             <View style={[styles.content, { paddingBottom: insets.bottom + space.lg }]}>
               <InsideSheet value>{children}</InsideSheet>
               {footer && <View style={styles.footer}>{footer}</View>}

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { haptics } from '@/lib/haptics';
 import { easeOut } from '@/theme/motion';
 import { hairline } from '@/theme/surfaces';
+import { CONTROL_SCALE } from '@/theme/textSize';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 import { useWideWindow } from '@/theme/useWideWindow';
@@ -75,7 +76,7 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
               variant="caption"
               weight="500"
               tone={key === current ? 'accent' : 'faint'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={CONTROL_SCALE}
             >
               {label}
             </Text>

@@ -2,6 +2,7 @@ import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextStyle, type TextProps as NativeTextProps } from 'react-native';
 import { fontFor } from '@/theme/fonts';
 import type { Tone } from '@/theme/palette';
+import { useMaxScale } from '@/theme/textSize';
 import { typeScale, type TextVariant, type Weight } from '@/theme/typography';
 import { usePalette } from '@/theme/usePalette';
 
@@ -38,9 +39,10 @@ function sharedStyle(look: TextStyle): TextStyle {
 export function Text({ variant = 'body', tone, weight, centered, style, ...props }: TextProps) {
   const colors = usePalette();
   const type = typeScale[variant];
+  const maxScale = useMaxScale(type.maxScale);
   return (
     <NativeText
-      maxFontSizeMultiplier={type.maxScale}
+      maxFontSizeMultiplier={maxScale}
       {...props}
       style={[
         sharedStyle({

@@ -6,6 +6,7 @@ import { Touchable } from '@/components/Touchable';
 import { haptics } from '@/lib/haptics';
 import { easeOut } from '@/theme/motion';
 import { cardSurface } from '@/theme/surfaces';
+import { useLargeText } from '@/theme/textSize';
 import { radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -25,6 +26,7 @@ const KNOB_TRAVEL = 18;
 /** A row that is one switch from edge to edge. */
 export function Toggle({ label, description, value, onChange, icon, variant = 'card', disabled }: ToggleProps) {
   const styles = useStyles();
+  const large = useLargeText();
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? KNOB_TRAVEL : 0, easeOut.small) }],
   }));
@@ -41,7 +43,7 @@ export function Toggle({ label, description, value, onChange, icon, variant = 'c
         onChange(!value);
       }}
     >
-      {icon && <IconWell name={icon} />}
+      {icon && !large && <IconWell name={icon} />}
       <View style={styles.words}>
         <Text variant="row">{label}</Text>
         {description ? <Text variant="note">{description}</Text> : null}

@@ -41,6 +41,8 @@ export function Touchable({
     event.preventDefault();
     onPress?.();
   };
+  // The web has no hints, and a button's name hides the words inside it, so there the hint joins the name.
+  const hint = Platform.OS === 'web' && role === 'button' ? props.accessibilityHint : undefined;
   const hold = () => {
     haptics.hold();
     onLongPress?.();
@@ -49,7 +51,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      aria-label={label}
+      aria-label={hint ? `${label}, ${hint}` : label}
       {...(Platform.OS === 'web'
         ? { 'aria-pressed': selected, onKeyDown }
         : { 'aria-selected': selected, unstable_pressDelay: feedback === 'wash' ? SCROLL_START_MS : 0 })}

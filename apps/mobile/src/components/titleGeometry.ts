@@ -4,7 +4,7 @@ import { typeScale } from '@/theme/typography';
 const COLLAPSED_SIZE = 18;
 const SIZES = [typeScale.title.size, typeScale.masthead.size, typeScale.stat.size];
 /** The width of an average bold letter, as a share of its size. */
-const LETTER_WIDTH = 0.56;
+const LETTER_WIDTH = 0.58;
 const SHORT_WINDOW = 560;
 export const BACK_WIDTH = layout.target + space.xs;
 

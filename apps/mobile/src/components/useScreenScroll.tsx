@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Platform, RefreshControl } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { keyboardScroller } from '@/components/keyboardScroller';
 import { usePalette } from '@/theme/usePalette';
 
 /** What a scrolling screen gives to its scroller, and the offset that moves its title. */
@@ -35,8 +36,7 @@ export function useScreenScroll(onRefresh: (() => unknown) | undefined) {
       onScroll,
       scrollEventThrottle: 16,
       keyboardShouldPersistTaps: 'handled' as const,
-      // Content with nothing to press can be scrolled by keyboard only if the scroller itself takes the focus.
-      ...(Platform.OS === 'web' && ({ role: 'region', 'aria-label': 'Screen content', tabIndex: 0 } as const)),
+      ...keyboardScroller('Screen content'),
     },
   };
 }

@@ -6,6 +6,7 @@ export const layout = {
   /** The smallest side of anything that can be tapped. */
   target: 44,
   bar: 48,
+  avatar: 40,
   formWidth: 720,
   gridWidth: 1120,
   /** From this window width, the tab bar is a rail. */

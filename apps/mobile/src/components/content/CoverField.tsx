@@ -32,6 +32,7 @@ export function CoverField({ control, section, recordId }: CoverFieldProps) {
     fieldState: { error },
   } = useController({ control, name: 'coverFileId' });
   const required = section.content.cover === 'required';
+  const invitation = required ? 'Take or choose the photo' : 'The picture that visitors see first';
   const purpose = `coverFileId:${recordId}`;
   const take = ([file]: { id: string }[]) => file && onChange(file.id);
   useRecoveredPick(purpose, take);
@@ -41,7 +42,7 @@ export function CoverField({ control, section, recordId }: CoverFieldProps) {
     <FieldFrame label={LABEL} hideLabel error={error?.message}>
       {typeof value === 'string' ? (
         <View>
-          <Touchable label={LABEL} accessibilityHint="Replaces the photo" feedback="dim" onPress={pick}>
+          <Touchable label={LABEL} accessibilityHint="Change the photo" feedback="dim" onPress={pick}>
             <FileImage fileId={value} width={layout.formWidth / 2} style={[styles.picture, coverShape(section)]} />
             <View style={styles.change}>
               <Icon name="camera-outline" size={16} tone="text" />
@@ -57,14 +58,22 @@ export function CoverField({ control, section, recordId }: CoverFieldProps) {
           )}
         </View>
       ) : (
-        <Touchable label={LABEL} onPress={pick} style={[styles.empty, !!error && styles.invalid]}>
-          <IconWell name="image-outline" size={44} />
-          <View style={styles.words}>
-            <Text variant="row">{LABEL}</Text>
-            <Text variant="note">{required ? 'Take or choose the photo' : 'The picture that visitors see first'}</Text>
-          </View>
-          <Icon name="add-circle" size={26} tone="accent" />
-        </Touchable>
+        // Nested like the photo's, so that it is the same button and keeps the focus when a photo comes or goes.
+        <View>
+          <Touchable
+            label={LABEL}
+            accessibilityHint={invitation}
+            onPress={pick}
+            style={[styles.empty, !!error && styles.invalid]}
+          >
+            <IconWell name="image-outline" size={44} />
+            <View style={styles.words}>
+              <Text variant="row">{LABEL}</Text>
+              <Text variant="note">{invitation}</Text>
+            </View>
+            <Icon name="add-circle" size={26} tone="accent" />
+          </Touchable>
+        </View>
       )}
     </FieldFrame>
   );

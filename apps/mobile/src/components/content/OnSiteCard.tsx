@@ -29,7 +29,6 @@ export function OnSiteCard({ section, status, values }: OnSiteCardProps) {
     <Row
       icon="globe-outline"
       title="View on site"
-      label="View on site"
       subtitle={address.replace(/^https?:\/\//, '')}
       onPress={() => openWhenKnown(Promise.resolve(address))}
       action={<IconButton label="Share" icon="share-outline" tone="accent" onPress={() => shareLink(address)} />}

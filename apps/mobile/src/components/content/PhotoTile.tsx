@@ -25,7 +25,7 @@ export function PhotoTile({ section, record, now }: ItemProps) {
     <Tile
       title={title}
       fileId={String(record.values.coverFileId)}
-      label={[title, statusLabels[status], record.hasPending && PENDING].filter(Boolean).join(', ')}
+      label={[title, record.hasPending && PENDING, statusLabels[status]].filter(Boolean).join(', ')}
       badge={record.hasPending ? <Badge label={PENDING} tone="warning" /> : <StatusBadge status={status} />}
       onPress={() => router.push(recordHref(section, record.id))}
     />
@@ -58,10 +58,11 @@ function Tile({ title, fileId, label, badge, onPress }: TileProps) {
   return (
     <Touchable label={label} feedback="dim" onPress={onPress} style={styles.tile}>
       <FileImage fileId={fileId} width={PHOTO_WIDTH} style={styles.picture} />
-      <View style={styles.badge}>{badge}</View>
       <Text weight="500" numberOfLines={1}>
         {title}
       </Text>
+      {/* After the title, so that the visible text reads in the order of the accessible name. */}
+      <View style={styles.badge}>{badge}</View>
     </Touchable>
   );
 }

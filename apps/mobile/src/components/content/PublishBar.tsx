@@ -10,6 +10,7 @@ import { RichTextToolbar } from '@/components/editor/RichTextToolbar';
 import { mainAction } from '@/content/publishing';
 import type { RecordEditing } from '@/editing/useRecordEditing';
 import { useIsWritingRichText } from '@/editor/openEditors';
+import { useLargeText } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 
 interface PublishBarProps {
@@ -26,6 +27,8 @@ export function PublishBar({ editing, status, now, preview }: PublishBarProps) {
   const { label, intent } = mainAction(status, { saved: base.values.publishAt ?? null, entered }, now);
   // With the keyboard up there is room for the toolbar or for the status, and the text needs the rest.
   const showsStatus = !useIsWritingRichText() || busy !== null || preview?.busy;
+
+  const large = useLargeText();
 
   async function press() {
     const agreed =
@@ -54,7 +57,16 @@ export function PublishBar({ editing, status, now, preview }: PublishBarProps) {
         </>
       }
     >
-      {preview && <Button variant="secondary" label="Preview" busy={preview.busy} onPress={preview.open} />}
+      {preview && (
+        <Button
+          variant="secondary"
+          label="Preview"
+          icon={large ? 'eye-outline' : undefined}
+          iconOnly={large}
+          busy={preview.busy}
+          onPress={preview.open}
+        />
+      )}
       <Button variant="secondary" label="Save" busy={busy === 'save'} onPress={editing.save} />
       <Button grow label={label} busy={busy === 'publish' || busy === 'update'} onPress={press} />
     </BottomBar>

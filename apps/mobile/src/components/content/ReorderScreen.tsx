@@ -2,6 +2,7 @@ import { recordName } from '@cms/contract/sections';
 import { useEffect, useState } from 'react';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
 import { SortableRows } from '@/components/content/SortableRows';
 import { confirm } from '@/components/dialogs';
 import { goBack } from '@/components/goBack';
@@ -68,7 +69,11 @@ export function ReorderScreen({ section }: { section: ContentSection }) {
       }
     >
       <QueryState query={query}>
-        <SortableRows section={section} items={items} onMove={move} />
+        {items.length > 0 ? (
+          <SortableRows section={section} items={items} onMove={move} />
+        ) : (
+          <EmptyState icon="swap-vertical" title="Nothing to reorder yet" message={`Add to ${section.label} first.`} />
+        )}
       </QueryState>
     </ScrollScreen>
   );

@@ -1,7 +1,7 @@
 import type { Field } from '@cms/contract/fields';
 import { fieldsOf, type Section } from '@cms/contract/sections';
 import { valueAt, type Values } from '@cms/contract/values';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { valueText } from '@/components/fields/valueText';
 import { FileImage } from '@/components/files/FileImage';
 import { Icon } from '@/components/Icon';
@@ -11,7 +11,6 @@ import { describeInstant } from '@/editing/schedule';
 import { replacement, wordChanges, wordsOf } from '@/editing/wordChanges';
 import { useTimeZone } from '@/stores/timeZone';
 import { radius, space } from '@/theme/tokens';
-import { makeStyles } from '@/theme/usePalette';
 
 interface FieldChangesProps {
   section: Section;
@@ -21,23 +20,30 @@ interface FieldChangesProps {
 
 /** Each field that differs, with removed words struck through and added ones marked. */
 export function FieldChanges({ section, before, after }: FieldChangesProps) {
-  const styles = useStyles();
   const changed = fieldsOf(section).filter(({ key }) => !sameEntry(valueAt(before, key), valueAt(after, key)));
+  const first = Object.keys(before).length === 0;
   if (changed.length === 0) return <Text tone="supporting">No difference</Text>;
   return (
     <View style={styles.fields}>
       {changed.map((field) => (
         <View key={field.key} style={styles.field}>
           <Text variant="overline">{field.label}</Text>
-          <Change field={field} before={valueAt(before, field.key)} after={valueAt(after, field.key)} />
+          <Change field={field} before={valueAt(before, field.key)} after={valueAt(after, field.key)} first={first} />
         </View>
       ))}
     </View>
   );
 }
 
-function Change({ field, before, after }: { field: Field; before: unknown; after: unknown }) {
-  const styles = useStyles();
+interface ChangeProps {
+  field: Field;
+  before: unknown;
+  after: unknown;
+  /** In a first version everything is new, and marking it all would only make it hard to read. */
+  first: boolean;
+}
+
+function Change({ field, before, after, first }: ChangeProps) {
   const timeZone = useTimeZone();
 
   if (field.type === 'image' || field.type === 'file') {
@@ -49,8 +55,8 @@ function Change({ field, before, after }: { field: Field; before: unknown; after
       );
     return (
       <View style={styles.pictures}>
-        {picture(before, 'Before')}
-        <Icon name="arrow-forward" size={16} tone="faint" />
+        {!first && picture(before, 'Before')}
+        {!first && <Icon name="arrow-forward" size={16} tone="faint" />}
         {picture(after, 'After')}
       </View>
     );
@@ -63,6 +69,7 @@ function Change({ field, before, after }: { field: Field; before: unknown; after
       ? describeInstant(value, timeZone)
       : wordsOf(field, valueText(field, value) ?? '');
   const [was, is] = [inWords(before), inWords(after)];
+  if (first) return <Text selectable>{is}</Text>;
   if (was === is) return <Text tone="supporting">The same words, with other formatting, links or photos</Text>;
 
   const passages = (['text', 'richtext'].includes(field.type) ? wordChanges : replacement)(was, is);
@@ -85,11 +92,11 @@ const roles: Record<keyof typeof tones, object> = {
   removed: Platform.OS === 'web' ? { role: 'deletion' } : {},
 };
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   fields: { gap: space.md },
   field: { gap: space.xs },
-  added: { backgroundColor: colors.wash, textDecorationLine: 'underline' },
+  added: { textDecorationLine: 'underline' },
   removed: { textDecorationLine: 'line-through' },
   pictures: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   picture: { width: 84, height: 56, borderRadius: radius.sm },
-}));
+});

@@ -52,15 +52,16 @@ export function HistoryScreen({ section, recordId }: { section: ManifestSection;
         renderItem={(revision) => {
           const what = summary(section, before(revision), revision);
           const who = `${authorOf(revision)} · ${formatWhen(revision.savedAt)}`;
+          const short = `v${revision.version}`;
           return (
             <Row
               variant="flat"
-              leading={<Avatar name={authorOf(revision)} />}
+              avatar={<Avatar name={authorOf(revision)} />}
               title={what}
               subtitle={who}
-              label={`Version ${revision.version}, ${what}, ${who}`}
+              label={`Version ${revision.version}, ${what}, ${who}, ${revision === newest ? 'Current' : short}`}
               trailing={revision === newest && <Badge label="Current" />}
-              value={revision === newest ? undefined : `v${revision.version}`}
+              value={revision === newest ? undefined : short}
               onPress={() => setChosen(revision)}
             />
           );

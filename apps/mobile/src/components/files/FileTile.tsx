@@ -32,7 +32,8 @@ export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileP
 
   return (
     <Touchable
-      label={upload ? `${name}, ${refused ? 'not uploaded' : 'uploading'}` : name}
+      label={name}
+      accessibilityHint={[caption, file?.publicUrl && 'Live'].filter(Boolean).join(', ')}
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       feedback="dim"
@@ -47,14 +48,6 @@ export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileP
             {selected && <Icon name="checkmark" size={16} tone="onAccent" />}
           </View>
         )}
-        {file?.publicUrl ? (
-          <View style={styles.live}>
-            <View style={styles.dot} />
-            <Text variant="caption" weight="600" tone="text">
-              Live
-            </Text>
-          </View>
-        ) : null}
       </View>
       <Text weight="500" numberOfLines={1} ellipsizeMode="middle">
         {name}
@@ -62,6 +55,17 @@ export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileP
       <Text variant="mono" tone={refused ? 'danger' : 'faint'} numberOfLines={1} style={styles.caption}>
         {caption}
       </Text>
+      {/* Last, so that the visible text reads in the order of the accessible name. */}
+      {file?.publicUrl ? (
+        <View style={styles.overPicture}>
+          <View style={styles.live}>
+            <View style={styles.dot} />
+            <Text variant="caption" weight="600" tone="text">
+              Live
+            </Text>
+          </View>
+        </View>
+      ) : null}
     </Touchable>
   );
 }
@@ -87,10 +91,12 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.full,
     borderWidth: 1.5,
-    borderColor: colors.outline,
-    backgroundColor: colors.raised,
+    // It lies on the photo, so it is the same in both themes.
+    borderColor: 'white',
+    backgroundColor: '#00000059',
   },
-  ticked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  ticked: { backgroundColor: colors.accent },
+  overPicture: { position: 'absolute', top: 0, left: 0, width: '100%', aspectRatio: 1, pointerEvents: 'none' },
   live: {
     position: 'absolute',
     left: 6,

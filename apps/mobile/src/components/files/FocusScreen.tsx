@@ -14,12 +14,13 @@ import { clamp, fitted } from '@/components/files/zoom';
 import { goBack } from '@/components/goBack';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { CONTROL_SCALE } from '@/theme/textSize';
 import { layout, radius, space } from '@/theme/tokens';
 
 const TITLE = 'Focal point';
 const CENTRE: FocalPoint = { x: 0.5, y: 0.5 };
 const MARK = 36;
-const PREVIEW_HEIGHT = 76;
+const PREVIEW_HEIGHT = 68;
 const PREVIEWS = [
   { label: 'Wide', aspectRatio: 2.2 },
   { label: 'Square', aspectRatio: 1 },
@@ -50,7 +51,7 @@ export function FocusScreen({ file }: { file: StoredFile }) {
         </BottomBar>
       }
     >
-      <Text tone="supporting" centered style={styles.note}>
+      <Text tone="supporting" maxFontSizeMultiplier={CONTROL_SCALE} centered style={styles.note}>
         Tap what matters most. It stays in view however the website trims the photo.
       </Text>
       <Stage style={styles.stage}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useAnnouncement } from '@/components/useAnnouncement';
+import { CONTROL_SCALE } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 
 /** One press, as a share of the photo. */
@@ -33,21 +34,24 @@ export function NudgePad({ action, status, onNudge, children }: NudgePadProps) {
   return (
     <View style={styles.pad}>
       <View role="status">
-        <Text variant="mono" centered>
+        <Text variant="mono" maxFontSizeMultiplier={CONTROL_SCALE} centered>
           {status}
         </Text>
       </View>
-      <View style={styles.arrows}>
+      <View style={styles.controls}>
         {children}
-        {ARROWS.map(({ icon, dx, dy, ...labels }) => (
-          <IconButton key={icon} variant="card" icon={icon} label={labels[action]} onPress={() => nudge(dx, dy)} />
-        ))}
+        <View style={styles.arrows}>
+          {ARROWS.map(({ icon, dx, dy, ...labels }) => (
+            <IconButton key={icon} variant="card" icon={icon} label={labels[action]} onPress={() => nudge(dx, dy)} />
+          ))}
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: { gap: space.xs, paddingHorizontal: space.sm, paddingBottom: space.md },
-  arrows: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  pad: { gap: space.xs, paddingHorizontal: space.xs, paddingBottom: space.md },
+  arrows: { flexDirection: 'row' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

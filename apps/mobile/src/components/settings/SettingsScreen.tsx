@@ -22,13 +22,9 @@ export function SettingsScreen() {
     <ScrollScreen title="Settings" back={project ? false : '/desk'}>
       <Group label="Account">
         <Card divided>
-          <Row
-            variant="plain"
-            title={user.name}
-            subtitle={user.email}
-            leading={<Avatar name={user.name} />}
-            trailing={<Badge label={roleNames[user.role]} tone="neutral" />}
-          />
+          <Row variant="plain" title={user.name} subtitle={user.email} avatar={<Avatar name={user.name} />}>
+            <Badge label={roleNames[user.role]} tone="neutral" />
+          </Row>
           <Row variant="plain" icon="key-outline" title="Change password" onPress={() => router.push('/password')} />
         </Card>
       </Group>

@@ -18,7 +18,7 @@ export function ReplyInput({ error, ...input }: BareInputProps & { error?: strin
         <View style={[styles.box, focused && styles.focused, !!error && styles.invalid]}>
           {/* An unseen copy gives the box its height, since a text area on the web does not grow by itself. */}
           <Text aria-hidden variant="row" weight="400" numberOfLines={6} style={[styles.type, styles.measure]}>
-            {`${input.value}\u200b`}
+            {`${input.value || (input.placeholder ?? '')}\u200b`}
           </Text>
           <BareInput
             {...input}

@@ -11,12 +11,12 @@ import { SearchField } from '@/components/SearchField';
 import { toast } from '@/components/toast';
 import { formatCount } from '@/lib/format';
 import { useFileList } from '@/services/files';
+import { useLargeText } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 import type { WantedKind } from '@/uploads/formats';
 import type { PickedFile, PickOptions } from '@/uploads/picking';
 
 const FILTERS: Record<WantedKind, FileFilter[]> = { photos: ['photos'], pdf: ['documents'], any: [] };
-const COLUMNS = 3;
 /** The share of the window that leaves room in the sheet for its heading, the search and the button. */
 const GRID_HEIGHT = 0.56;
 
@@ -35,6 +35,7 @@ interface FilesChooserProps {
 /** The picker's view of the files that are already on the server. */
 export function FilesChooser({ options: { kind, max = 1, sectionId }, onChoose }: FilesChooserProps) {
   const { height } = useWindowDimensions();
+  const columns = useLargeText() ? 2 : 3;
   const [q, setQ] = useState('');
   const [chosen, setChosen] = useState<PickedFile[]>([]);
   const list = useFileList({ q, filter: FILTERS[kind], section: sectionId });
@@ -53,7 +54,7 @@ export function FilesChooser({ options: { kind, max = 1, sectionId }, onChoose }
       <View style={[styles.grid, { height: height * GRID_HEIGHT }]}>
         <FlashList
           data={gridItems([], list.data?.pages)}
-          numColumns={COLUMNS}
+          numColumns={columns}
           keyExtractor={({ id }) => id}
           nestedScrollEnabled
           keyboardShouldPersistTaps="handled"

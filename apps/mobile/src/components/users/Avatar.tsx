@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { initialsOf } from '@/components/users/words';
-import { radius } from '@/theme/tokens';
+import { layout, radius } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
 export function Avatar({ name, muted }: { name: string; muted?: boolean }) {
@@ -17,8 +17,8 @@ export function Avatar({ name, muted }: { name: string; muted?: boolean }) {
 
 const useStyles = makeStyles((colors) => ({
   circle: {
-    width: 40,
-    height: 40,
+    width: layout.avatar,
+    height: layout.avatar,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.full,

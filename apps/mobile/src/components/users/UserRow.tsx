@@ -14,7 +14,7 @@ export function UserRow({ user: { name, email, role, status }, onPress }: { user
       title={name}
       subtitle={email}
       label={`${name}, ${email}, ${roleNames[role]}, ${statusNames[status]}`}
-      leading={<Avatar name={name} muted={status === 'disabled'} />}
+      avatar={<Avatar name={name} muted={status === 'disabled'} />}
       onPress={onPress}
     >
       <View style={{ flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, marginTop: space.xs }}>
