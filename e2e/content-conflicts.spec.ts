@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TestServer } from '../apps/server/test/server.ts';
+import { violations } from './support/axe.ts';
 import {
   colleagueSaves,
   conflictPrompt,
@@ -14,6 +15,7 @@ import {
 } from './support/content.ts';
 import { button, open } from './support/records.ts';
 import { textBox } from './support/richText.ts';
+import { atRest } from './support/screens.ts';
 import { expect, test } from './support/test.ts';
 
 const menu = { title: 'Menu', body: '<p>Soup of the day</p>' };
@@ -48,6 +50,8 @@ test('Acceptance check 5: the device that saves second is asked to Reload or Ove
   await button(page, 'Save').click();
   const prompt = conflictPrompt(page);
   await expect(prompt).toContainText('Ada Admin saved this after you opened it');
+  await atRest(page);
+  expect(await violations(page)).toEqual([]);
   await expect(prompt.getByRole('insertion')).toHaveText(['Winter menu', 'Spring menu']);
   await expect(button(prompt, 'Reload')).toBeVisible();
   await expect(button(prompt, 'Keep both')).toBeHidden();

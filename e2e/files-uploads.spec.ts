@@ -80,7 +80,7 @@ test('every sample photo arrives, but for the HEIC that only a phone can shrink'
     if (name.startsWith('Landscape')) expect([name, width, height]).toEqual([name, 1800, 1200]);
     if (name.startsWith('Portrait')) expect([name, width, height]).toEqual([name, 1200, 1800]);
   }
-  await expect(button(page, '200MP.jpg, Not uploaded')).toBeVisible();
+  await expect(button(page, '200MP.jpg: Not uploaded')).toBeVisible();
 });
 
 test('a wrong, empty, oversized or cut-off file is refused with its reason and leaves nothing', async ({
@@ -154,7 +154,7 @@ test('a photo picked offline shows at once, is seen from every screen, and goes 
   await openFiles(page);
   await context.setOffline(true);
   await upload(page, 'Photo library', [given('Garden.jpg', await photo()), given('Mistake.jpg', await photo())]);
-  await expect.poll(() => drawnWidth(button(page, /^Garden\.jpg, (Waiting|Uploading|Finishing)/))).toBe(640);
+  await expect.poll(() => drawnWidth(button(page, /^Garden\.jpg: Waiting/))).toBe(640);
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await button(page, 'Uploads: 2 files waiting for a connection').click();
@@ -173,7 +173,7 @@ test('a refusal stops the upload and says why, also after a restart, until Retry
   await signIn('editor');
   await openFiles(page);
   await upload(page, 'PDF document', [given('Prices.pdf', await pdf())]);
-  await expect(button(page, 'Prices.pdf, Not uploaded')).toBeVisible();
+  await expect(button(page, 'Prices.pdf: Not uploaded')).toBeVisible();
 
   await page.reload();
   await tray(page).click();

@@ -4,7 +4,7 @@ import { Icon, IconWell, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { cardSurface, hairline } from '@/theme/surfaces';
-import { useLargeText } from '@/theme/textSize';
+import { CONTROL_SCALE, TextScaleLimit, useLargeText } from '@/theme/textSize';
 import { layout, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -63,7 +63,7 @@ export function Row({ title, subtitle, variant = 'card', value, action, onPress,
         {large && <View style={styles.under}>{end}</View>}
       </View>
       {!large && end}
-      {chevron && <Icon name="chevron-forward" size={18} tone="faint" />}
+      {chevron && !large && <Icon name="chevron-forward" size={18} tone="faint" />}
     </>
   );
   return (
@@ -82,7 +82,7 @@ export function Row({ title, subtitle, variant = 'card', value, action, onPress,
         <View style={bodyStyle}>{content}</View>
       )}
       {props.avatar && <View style={styles.avatar}>{props.avatar}</View>}
-      {action}
+      <TextScaleLimit value={CONTROL_SCALE}>{action}</TextScaleLimit>
     </View>
   );
 }

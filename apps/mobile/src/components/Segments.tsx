@@ -74,5 +74,5 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.accent,
     backgroundColor: colors.accentSoft,
   },
-  segment: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: radius.full },
+  segment: { flex: 1, justifyContent: 'center', borderRadius: radius.full },
 }));

@@ -46,6 +46,8 @@ export function Text({ variant = 'body', tone, weight, centered, style, ...props
       {...props}
       style={[
         sharedStyle({
+          // On the web, one long word would otherwise push its neighbours in a row off the screen.
+          minWidth: 0,
           fontSize: type.size,
           lineHeight: type.line,
           color: colors[tone ?? usualTone[variant] ?? 'text'],

@@ -136,7 +136,7 @@ test('A conflict names who saved, and Overwrite saves on their version', async (
   await type('Title', 'My menu');
   await press('Update');
   await screen.findByText(/^Ada saved this/);
-  await press('Overwrite');
+  await press(/^Overwrite/);
   await screen.findByText('Your website is updated');
   const saves = server.requests.filter(({ method }) => method === 'put').map(bodyOf);
   expect(saves.at(-1)).toMatchObject({ version: 2, values: { title: 'My menu' } });

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { stepAside } from '@/content/order';
 import { easeOut } from '@/theme/motion';
 import { hairline } from '@/theme/surfaces';
+import { CONTROL_SCALE } from '@/theme/textSize';
 import { layout, radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
 
@@ -67,7 +68,7 @@ function SortableRow({ section, record, index, isLast, height, dragging, onMove 
           <ItemPicture section={section} values={record.values} size={52} />
         </View>
       </DragHandle>
-      <Text variant="row" numberOfLines={2} style={styles.name}>
+      <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={CONTROL_SCALE} style={styles.name}>
         {name}
       </Text>
       <IconButton

@@ -54,7 +54,7 @@ export function TitleField({ control }: { control: Control<Values> }) {
 const useStyles = makeStyles((colors) => ({
   line: { borderBottomWidth: 1, borderColor: colors.outline },
   focused: { borderColor: colors.accent, boxShadow: `0 1px 0 ${colors.accent}` },
-  invalid: { borderColor: colors.danger },
+  invalid: { borderColor: colors.danger, boxShadow: `0 1px 0 ${colors.danger}` },
   type: {
     fontSize: typeScale.stat.size,
     lineHeight: typeScale.stat.line + 2,

@@ -54,7 +54,6 @@ function Question({ section, conflict, comparison, answer }: ConflictQuestion & 
             variant="plain"
             icon="git-merge-outline"
             title="Keep both"
-            label="Keep both"
             subtitle="The changes are in different fields, so they fit together."
             onPress={() => answer('keepBoth')}
           />
@@ -63,7 +62,6 @@ function Question({ section, conflict, comparison, answer }: ConflictQuestion & 
           variant="plain"
           icon="refresh"
           title="Reload"
-          label="Reload"
           subtitle="Show the other version. Yours is set aside on this device."
           onPress={() => answer('reload')}
         />
@@ -71,7 +69,6 @@ function Question({ section, conflict, comparison, answer }: ConflictQuestion & 
           variant="plain"
           icon="create-outline"
           title="Overwrite"
-          label="Overwrite"
           subtitle={`Use your version. The other ${kind === 'pending' ? 'is set aside on this device' : 'stays in History'}.`}
           onPress={() => answer('overwrite')}
         />

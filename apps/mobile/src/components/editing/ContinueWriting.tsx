@@ -31,6 +31,7 @@ export function ContinueWriting({ sectionId, style }: { sectionId?: string; styl
         <Card divided>
           {drafts.slice(0, showsAll ? undefined : SHOWN_AT_FIRST).map(({ section, recordId, state, editedAt }) => {
             const name = recordName(section, valuesOf(state));
+            const details = `${section.label} · Not saved · ${formatWhen(editedAt)}`;
             const href = (state.base.version === 0 ? newRecordHref : recordHref)(section, recordId);
             return (
               <Row
@@ -38,8 +39,8 @@ export function ContinueWriting({ sectionId, style }: { sectionId?: string; styl
                 variant="plain"
                 icon="pencil"
                 title={name}
-                subtitle={`${section.label} · Not saved · ${formatWhen(editedAt)}`}
-                label={`Continue writing ${name}`}
+                subtitle={details}
+                label={`Continue writing ${name}, ${details}`}
                 onPress={() => router.push(href)}
               />
             );

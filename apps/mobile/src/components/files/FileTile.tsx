@@ -32,8 +32,8 @@ export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileP
 
   return (
     <Touchable
-      label={name}
-      accessibilityHint={[caption, file?.publicUrl && 'Live'].filter(Boolean).join(', ')}
+      label={upload ? `${name}: ${caption}` : name}
+      accessibilityHint={upload ? undefined : [caption, file?.publicUrl && 'Live'].filter(Boolean).join(', ')}
       role={selecting ? 'checkbox' : 'button'}
       aria-checked={selected}
       feedback="dim"

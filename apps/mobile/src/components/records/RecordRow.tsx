@@ -6,9 +6,11 @@ import { Badge } from '@/components/Badge';
 import { rowWords } from '@/components/records/listColumns';
 import { Row } from '@/components/Row';
 import { recordHref } from '@/lib/sectionHref';
+import { useLargeText } from '@/theme/textSize';
 
 export function RecordRow({ section, record }: { section: Section; record: StoredRecord }) {
   const { title, details, badge } = rowWords(section, record);
+  const large = useLargeText();
   return (
     <Row
       variant="flat"
@@ -17,7 +19,7 @@ export function RecordRow({ section, record }: { section: Section; record: Store
       label={[title, details, badge].filter(Boolean).join(', ')}
       trailing={
         badge ? (
-          <View style={styles.badge}>
+          <View style={large ? styles.under : styles.beside}>
             <Badge label={badge} />
           </View>
         ) : null
@@ -27,4 +29,4 @@ export function RecordRow({ section, record }: { section: Section; record: Store
   );
 }
 
-const styles = StyleSheet.create({ badge: { maxWidth: '40%' } });
+const styles = StyleSheet.create({ beside: { maxWidth: '40%' }, under: { maxWidth: '100%' } });

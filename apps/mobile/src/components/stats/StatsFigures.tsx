@@ -9,6 +9,7 @@ import { VisitsChart } from '@/components/stats/VisitsChart';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { formatDuration, formatNumber } from '@/lib/format';
+import { CONTROL_SCALE } from '@/theme/textSize';
 import { space } from '@/theme/tokens';
 
 const DEVICES = [
@@ -20,7 +21,9 @@ const DEVICES = [
 function Figure({ label, value, lead }: { label: string; value: string; lead?: boolean }) {
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
-      <Text variant="overline">{label}</Text>
+      <Text variant="overline" maxFontSizeMultiplier={CONTROL_SCALE}>
+        {label}
+      </Text>
       <Text variant={lead ? 'figure' : 'stat'}>{value}</Text>
     </View>
   );
