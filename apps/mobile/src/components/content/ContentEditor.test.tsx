@@ -33,7 +33,7 @@ async function type(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(input, text));
 }
-async function press(name: string) {
+async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
   await act(async () => void fireEvent.press(button));
 }
