@@ -13,6 +13,7 @@ import {
 } from './support/content.ts';
 import { choose, given } from './support/files.ts';
 import { button, textbox } from './support/records.ts';
+import { textBox } from './support/richText.ts';
 import { expect, test } from './support/test.ts';
 
 const live = { title: 'Menu', body: '<p>Soup</p>', state: 'published' };
@@ -39,6 +40,19 @@ test('Only a button changes the state, and each does what it says', async ({ pag
     await expect(shown(page, 'All changes saved')).toBeVisible();
     expect(await onSite(cms)).toEqual(visible);
   }
+});
+
+test('Enter in the title goes on to the text, and a new item is Live as soon as it is published', async ({ page }) => {
+  // A device whose clock is behind must not take the server's present for the future.
+  await page.clock.setFixedTime(Date.now() - 60_000);
+  await button(page, 'Write news').click();
+  await title(page).fill('Menu');
+  await title(page).press('Enter');
+  await expect(textBox(page)).toBeFocused();
+  await expect(title(page)).toHaveValue('Menu');
+  await button(page, 'Publish').click();
+  await expect(shown(page, 'All changes saved')).toBeVisible();
+  await expect(shown(page, 'Live')).toBeVisible();
 });
 
 test('Save on a live item leaves the site alone, and another device finishes it', async ({

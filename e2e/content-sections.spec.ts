@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pdf, photo } from '../apps/server/test/fileFixtures.ts';
 import type { TestServer } from '../apps/server/test/server.ts';
-import { dialog, onSite, shown, title, write } from './support/content.ts';
+import { dialog, onSite, openItem, shown, title, write } from './support/content.ts';
 import { test as demoTest } from './support/demo.ts';
 import { choose, given, store } from './support/files.ts';
 import { button, open } from './support/records.ts';
@@ -89,6 +89,46 @@ test('A document is a title and a PDF', async ({ page, cms, signIn }) => {
   await expect.poll(() => onSite(cms, 'documents')).toEqual(['Price list']);
 });
 
+test('Replacing a document that another page links to asks where, and does what was chosen', async ({
+  page,
+  cms,
+  signIn,
+}) => {
+  const [winter, summer] = [await pdf('Winter prices'), await pdf('Summer prices')];
+  const { id } = await store(cms, 'Prices.pdf', winter);
+  await cms.create('news', { title: 'Rates', body: `<p><a data-file-id="${id}">Prices</a></p>`, state: 'published' });
+  const item = await cms.create('documents', { title: 'Price list', file: id, state: 'published' });
+  const linked = async () => (await cms.visitor.get(`/public/demo/media/${id}`)).bytes;
+  await signIn('editor');
+  await openItem(page, cms, item);
+  await expect(button(page, 'Remove Prices.pdf')).toBeVisible();
+
+  await button(page, 'PDF: Replace').click();
+  await expect(dialog(page, 'Replace “Prices.pdf”')).toContainText(/also shows it in:\s+• Rates \(News\)\s*Everywhere/);
+  await choose(page, /^Everywhere/, [given('Summer.pdf', summer)]);
+  await button(page, 'Replace').click();
+  await expect.poll(linked).toEqual(summer);
+
+  await button(page, 'PDF: Replace').click();
+  await button(page, /^Only here/).click();
+  await choose(page, 'PDF document', [given('Groups.pdf', winter)]);
+  await expect(button(page, 'Remove Groups.pdf')).toBeVisible();
+  await button(page, 'Update').click();
+  await expect(shown(page, 'Your website is updated')).toBeVisible();
+  expect(await linked()).toEqual(summer);
+});
+
+test('A cover opens for cropping from its item, which keeps what was typed', async ({ page, cms, signIn }) => {
+  const { id: coverFileId } = await store(cms, 'view.jpg');
+  await signIn('editor');
+  await openItem(page, cms, await cms.create('gallery', { title: 'View', coverFileId }));
+  await title(page).fill('Lake view');
+  await button(page, 'View, crop or describe the photo').click();
+  await expect(button(page, 'Crop')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(title(page)).toHaveValue('Lake view');
+});
+
 test('Photos added to the gallery with no connection outlive a reload, and arrive in order', async ({
   page,
   cms,
@@ -112,6 +152,7 @@ test('Photos added to the gallery with no connection outlive a reload, and arriv
 
   cms.faults.offline = false;
   await expect(button(page, /, Live$/)).toHaveCount(3, { timeout: 60_000 });
+  await expect(shown(page, '3 photos added at the end of Gallery')).toBeVisible();
   expect(await onSite(cms, 'gallery')).toEqual(names);
 });
 

@@ -27,3 +27,8 @@ export const fieldSchema = z.object({
   relationSection: z.string().optional(),
 });
 export type Field = z.infer<typeof fieldSchema>;
+
+/** Options are often stored in lower case. */
+export function optionLabel(option: string): string {
+  return option === option.toLowerCase() ? option.charAt(0).toUpperCase() + option.slice(1) : option;
+}

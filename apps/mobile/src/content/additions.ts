@@ -12,7 +12,7 @@ import { currentManifest } from '@/stores/manifest';
 import { currentUserId } from '@/stores/session';
 import type { PickedFile } from '@/uploads/pickFiles';
 import { uploadsAmong, useUploads } from '@/uploads/uploads';
-import { nextSteps, titleFromName, type Addition } from './photoBatch';
+import { addedWords, nextSteps, titleFromName, type Addition } from './photoBatch';
 
 const KEY = 'photoAdditions';
 /** Answers after which the same request may still succeed. */
@@ -64,24 +64,43 @@ async function askAgain(userId: string): Promise<void> {
   }
 }
 
-async function addArrived(userId: string): Promise<void> {
+/** What became of the photos since the user was last told. */
+interface Tally {
+  added: Addition[];
+  refused: boolean;
+}
+
+async function addArrived(userId: string, tally: Tally): Promise<void> {
   const table = tableOf(userId);
   const waiting = (await table.get(KEY)) ?? [];
   if (waiting.length === 0) return;
-  const { cancelled, ready } = nextSteps(waiting, await uploadsAmong(waiting.map(({ values }) => values.coverFileId)));
+  const { cancelled, ready, moreToCome } = nextSteps(
+    waiting,
+    await uploadsAmong(waiting.map(({ values }) => values.coverFileId)),
+  );
   const forget = ({ recordId }: Addition) =>
     table.update(KEY, (all) => all?.filter((each) => each.recordId !== recordId));
 
   for (const addition of cancelled) await forget(addition);
   for (const addition of ready) {
     if (!isOnline() || currentUserId() !== userId) return;
-    await createRecord(addition.sectionId, addition.recordId, addition.values).catch((error: unknown) => {
-      const status = problemOf(error)?.status;
-      if (status === undefined || PASSING.includes(status)) throw error;
-      if (status !== 409) toast(`“${addition.values.title}” was not added. ${messageOf(error)}`, { tone: 'error' });
-    });
+    await createRecord(addition.sectionId, addition.recordId, addition.values).then(
+      () => tally.added.push(addition),
+      (error: unknown) => {
+        const status = problemOf(error)?.status;
+        if (status === undefined || PASSING.includes(status)) throw error;
+        if (status === 409) return;
+        tally.refused = true;
+        toast(`“${addition.values.title}” was not added. ${messageOf(error)}`, { tone: 'error' });
+      },
+    );
     await forget(addition);
   }
+  if (moreToCome) return;
+  // Good news must not cover the toast of a refusal.
+  if (tally.added.length > 0 && !tally.refused)
+    toast(addedWords(tally.added, currentManifest()?.sections ?? []), { tone: 'success' });
+  Object.assign(tally, { added: [], refused: false });
 }
 
 const RETRY_MS = 15_000;
@@ -89,12 +108,13 @@ const RETRY_MS = 15_000;
 /** Turns uploaded photos into items, on whatever screen the user is. Returns the function that stops it. */
 export function watchAdditions(userId: string): () => void {
   const table = tableOf(userId);
+  const tally: Tally = { added: [], refused: false };
   let line: Promise<unknown> = Promise.resolve();
   let retry: ReturnType<typeof setTimeout> | undefined;
   const advance = () => {
     clearTimeout(retry);
     line = line
-      .then(() => otherTabs.exclude(KEY, () => addArrived(userId)))
+      .then(() => otherTabs.exclude(KEY, () => addArrived(userId, tally)))
       .catch(() => (retry = setTimeout(advance, RETRY_MS)));
   };
   const show = () =>

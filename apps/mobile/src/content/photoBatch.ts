@@ -1,4 +1,6 @@
 import type { ContentState } from '@cms/contract/content';
+import type { Section } from '@cms/contract/sections';
+import { formatCount } from '@/lib/format';
 import type { Upload } from '@/uploads/upload';
 
 /** A photo that becomes an item of its section once it is on the server. */
@@ -28,9 +30,18 @@ export function nextSteps(additions: Addition[], uploads: Pick<Upload, 'id' | 's
   const statusOf = ({ values }: Addition) => uploads.find(({ id }) => id === values.coverFileId)?.status;
   const firstOnItsWay = additions.findIndex((each) => statusOf(each) === 'waiting' || statusOf(each) === 'sending');
   return {
+    moreToCome: firstOnItsWay >= 0,
     cancelled: additions.filter((each) => statusOf(each) === 'cancelled'),
     ready: additions
       .slice(0, firstOnItsWay < 0 ? undefined : firstOnItsWay)
       .filter((each) => !statusOf(each) && !each.undecided),
   };
+}
+
+/** Waiting photos head the list and then move to their own place, which may be out of sight. */
+export function addedWords(added: Addition[], sections: Pick<Section, 'id' | 'label' | 'content'>[]): string {
+  const photos = formatCount(added.length, 'photo');
+  const section = sections.find(({ id }) => added.every(({ sectionId }) => sectionId === id));
+  if (!section) return `${photos} added`;
+  return `${photos} added ${section.content?.ordered ? 'at the end of' : 'to'} ${section.label}`;
 }

@@ -117,9 +117,10 @@ const TITLES = { photos: 'Add a photo', pdf: 'Add a PDF', any: 'Add a file' };
 
 /** The one picker. New files are queued, and their ids are final at once. Call it straight from a tap. */
 export function pickFiles(options: PickOptions): Promise<PickedFile[]> {
-  const { kind, source, sectionId, title = TITLES[kind] } = options;
+  const { kind, source, likeliest, sectionId, title = TITLES[kind] } = options;
   const offered: Source[] = deviceSources(kind, hasCamera());
   if (takesLibraryFiles(sectionId)) offered.push('files');
+  offered.sort((one, other) => Number(other === likeliest) - Number(one === likeliest));
   return askForSource(
     title,
     source ? [source] : offered,

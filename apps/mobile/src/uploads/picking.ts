@@ -12,6 +12,8 @@ export interface PickOptions {
   /** The section being written in. Left out, the files go into the library. */
   sectionId?: string;
   title?: string;
+  /** Heads the sheet. */
+  likeliest?: Source;
   /** Skips the sheet. */
   source?: Source;
   /** Names the asker to `useRecoveredPick`. */

@@ -1,5 +1,5 @@
 import type { Values } from '@cms/contract/values';
-import { timestamp, type Queries } from '../db/db.ts';
+import type { Queries } from '../db/db.ts';
 import { Refusal } from '../http/refusal.ts';
 import { isProvider, type Member } from '../projects/member.ts';
 import type { StoredSection } from '../projects/sections.ts';
@@ -20,14 +20,15 @@ export async function completeItem(
   trx: Queries,
   member: Member,
   section: StoredSection,
-  item: { id: string; stored: Values; changes: Values },
+  item: { id: string; at: string; stored: Values; changes: Values },
 ): Promise<Values> {
   const { stored, changes } = item;
   if (['slug', 'state', 'publishAt'].some((key) => key in changes)) refuseIfFixed(member, section);
 
   const values = { ...stored, ...changes };
   values.state ??= 'draft';
-  values.publishAt ??= values.state === 'published' ? timestamp() : null;
+  // The save's own time: the app takes a date later than `updatedAt` for a schedule.
+  values.publishAt ??= values.state === 'published' ? item.at : null;
 
   const owner = { sectionId: section.id, recordId: item.id };
   if (typeof changes.slug === 'string') values.slug = await claimSlug(trx, owner, changes.slug);

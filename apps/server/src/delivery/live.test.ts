@@ -27,6 +27,16 @@ test('only live items are public, in the list, by slug and in the feed', async (
     expect((await cms.visitor.get(`${NEWS}/${slug}`)).status, slug).toBe(404);
 });
 
+test('an item published without a date carries the very time of its save', async ({ cms }) => {
+  const long = { body: '<p>Soup</p>'.repeat(2000) };
+  const created = await cms.create('news', live('At once', long));
+  expect(created.values.publishAt).toBe(created.updatedAt);
+
+  const { id, version } = await cms.create('news', { title: 'Later' });
+  const { body: updated } = await cms.as('editor').put(`/records/${id}`, { version, values: live('Later', long) });
+  expect(updated.values.publishAt).toBe(updated.updatedAt);
+});
+
 test("data sections, other kinds of section and another project's items answer 404", async ({ cms }) => {
   await cms.create('customers', { name: 'Zoë' });
   await cms.create('news', live('Ours'));

@@ -19,12 +19,12 @@ async function valuesAfter(
   trx: Queries,
   member: Member,
   section: StoredSection,
-  id: string,
+  { id, at }: { id: string; at: string },
   stored: Values,
   entered: Values,
 ) {
   const changes = await acceptChanges(trx, member, section, stored, entered);
-  return section.content ? completeItem(trx, member, section, { id, stored, changes }) : { ...stored, ...changes };
+  return section.content ? completeItem(trx, member, section, { id, at, stored, changes }) : { ...stored, ...changes };
 }
 
 /**
@@ -83,7 +83,7 @@ export async function createRecord(trx: Queries, member: Member, id: string, { s
     updatedByName: member.user.name,
     updatedAt: at,
     deletedAt: null,
-    values: await valuesAfter(trx, member, section, id, {}, values),
+    values: await valuesAfter(trx, member, section, { id, at }, {}, values),
   };
   await storeRecord(trx, member, section, { action: 'create', after, saveId });
   return { created: true, record: await presentRecord(trx, member, section, after) };
@@ -99,13 +99,14 @@ export async function updateRecord(
   const { section, record: before } = found;
   if (version !== before.version) return repeatOrConflict(trx, member, found, { makesVersion: version + 1, saveId });
 
+  const at = timestamp();
   const after: RecordRow = {
     ...before,
     version: version + 1,
     updatedBy: member.user.id,
     updatedByName: member.user.name,
-    updatedAt: timestamp(),
-    values: await valuesAfter(trx, member, section, id, before.values, values),
+    updatedAt: at,
+    values: await valuesAfter(trx, member, section, { id, at }, before.values, values),
   };
   await storeRecord(trx, member, section, { action: 'update', before, after, saveId });
   if (section.content) await settlePending(trx, member, after, replaces);

@@ -1,4 +1,4 @@
-import type { Field } from '@cms/contract/fields';
+import { optionLabel, type Field } from '@cms/contract/fields';
 import { fieldsOf, recordName, type Section } from '@cms/contract/sections';
 import { valueAt, type Values } from '@cms/contract/values';
 
@@ -25,6 +25,7 @@ function longDate(value: string, timeZone: string): string {
 function wording({ type }: Field, value: unknown, { project, fileNames }: Surroundings): string | undefined {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (typeof value === 'number') return value.toLocaleString('en-GB', { maximumFractionDigits: 15 });
+  if (type === 'select') return optionLabel(String(value));
   if (type === 'file') return fileNames.get(String(value));
   if (type === 'date') return longDate(String(value), 'UTC');
   return type === 'instant' ? longDate(String(value), project.timeZone) : String(value);

@@ -13,10 +13,15 @@ async function sheetOf(cms, recordId: string, role = 'admin') {
 
 test("a record's sheet has its values, nothing from other sections, and is made once", async ({ cms }) => {
   const customer = await cms.create('customers', { name: 'Private Person' });
-  const { id } = await cms.create('bookings', { name: 'Łódź Москва', date: '2027-03-01', customer: customer.id });
+  const { id } = await cms.create('bookings', {
+    name: 'Łódź Москва',
+    date: '2027-03-01',
+    status: 'confirmed',
+    customer: customer.id,
+  });
   const sheet = await sheetOf(cms, id);
   expect(sheet).toMatchObject({ origin: 'generated', sectionId: cms.sections.bookings });
-  expect(sheet.text).toMatch(/Łódź Москва[^]*1 March 2027/);
+  expect(sheet.text).toMatch(/Łódź Москва[^]*1 March 2027[^]*Confirmed/);
   expect(sheet.text).not.toContain('Private');
   expect((await sheetOf(cms, id, 'reader')).id).toBe(sheet.id);
 

@@ -14,6 +14,7 @@ import { PublishDateField } from '@/components/content/PublishDateField';
 import { SlugField } from '@/components/content/SlugField';
 import { TitleField } from '@/components/content/TitleField';
 import { EditingNotices } from '@/components/editing/EditingNotices';
+import type { RichTextHandle } from '@/components/editor/RichTextEditor';
 import { FormField } from '@/components/fields/FormField';
 import { goBack } from '@/components/goBack';
 import { QueryState } from '@/components/QueryState';
@@ -40,6 +41,7 @@ export function ContentEditor({ section, recordId, isNew }: ContentEditorProps) 
   const hasSite = !!useProject()?.siteUrl;
   const now = useNow();
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
+  const bodyText = useRef<RichTextHandle>(null);
 
   const { record, base, exists, opening } = editing;
   const { control } = editing.form;
@@ -81,8 +83,8 @@ export function ContentEditor({ section, recordId, isNew }: ContentEditorProps) 
         )}
         {!editing.gone && <OnSiteCard {...{ section, status }} values={saved.values} />}
         {cover !== 'none' && <CoverField {...{ control, section, recordId }} />}
-        <TitleField control={control} />
-        {body && <BodyField {...{ control, recordId }} sectionId={section.id} />}
+        <TitleField control={control} onNext={body ? () => bodyText.current?.focus() : undefined} />
+        {body && <BodyField ref={bodyText} {...{ control, recordId }} sectionId={section.id} />}
         {section.schema.map((field) => (
           <FormField key={field.key} {...{ control, field, section, recordId, record }} />
         ))}

@@ -11,6 +11,7 @@ import type { ContentSection } from '@/content/publishing';
 import { cardSurface } from '@/theme/surfaces';
 import { layout, radius, space } from '@/theme/tokens';
 import { makeStyles } from '@/theme/usePalette';
+import { openFile } from '@/uploads/openFile';
 import { pickFiles } from '@/uploads/pickFiles';
 import { useRecoveredPick } from '@/uploads/recoveredPicks';
 
@@ -51,6 +52,9 @@ export function CoverField({ control, section, recordId }: CoverFieldProps) {
               </Text>
             </View>
           </Touchable>
+          <View style={styles.open}>
+            <IconButton label="View, crop or describe the photo" icon="crop" onPress={() => openFile(value)} />
+          </View>
           {!required && (
             <View style={styles.remove}>
               <IconButton label="Remove the cover" icon="close" onPress={() => onChange(null)} />
@@ -90,6 +94,13 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: space.md,
+    borderRadius: radius.full,
+    backgroundColor: colors.raised,
+  },
+  open: {
+    position: 'absolute',
+    bottom: space.sm,
+    right: space.sm,
     borderRadius: radius.full,
     backgroundColor: colors.raised,
   },

@@ -1,7 +1,7 @@
 import type { Values } from '@cms/contract/values';
 import { useState } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { View } from 'react-native';
+import { Keyboard, Platform, View, type TextInputKeyPressEvent } from 'react-native';
 import { BareInput } from '@/components/BareInput';
 import { FieldFrame } from '@/components/FieldFrame';
 import { editableText } from '@/components/fields/valueText';
@@ -11,8 +11,14 @@ import { space } from '@/theme/tokens';
 import { typeScale } from '@/theme/typography';
 import { makeStyles } from '@/theme/usePalette';
 
+interface TitleFieldProps {
+  control: Control<Values>;
+  /** Where Enter leads. Without it, Enter closes the keyboard. */
+  onNext?: () => void;
+}
+
 /** The headline, as large as a headline. It wraps, and stays one line of text. */
-export function TitleField({ control }: { control: Control<Values> }) {
+export function TitleField({ control, onNext }: TitleFieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const {
@@ -21,6 +27,15 @@ export function TitleField({ control }: { control: Control<Values> }) {
   } = useController({ control, name: 'title' });
   const text = editableText(value);
   const type = [styles.type, fontFor(text, '700')];
+
+  /** The web's text area ignores `submitBehavior`, and would take Enter as text. */
+  function submitOnEnter(event: TextInputKeyPressEvent) {
+    const { nativeEvent } = event;
+    if (nativeEvent.key !== 'Enter' || ('isComposing' in nativeEvent && nativeEvent.isComposing)) return;
+    event.preventDefault();
+    if (onNext) onNext();
+    else Keyboard.dismiss();
+  }
 
   return (
     <FieldFrame label="Title" hideLabel error={error?.message}>
@@ -38,7 +53,9 @@ export function TitleField({ control }: { control: Control<Values> }) {
           multiline
           scrollEnabled={false}
           submitBehavior="blurAndSubmit"
-          returnKeyType="done"
+          returnKeyType={onNext ? 'next' : 'done'}
+          onSubmitEditing={onNext}
+          onKeyPress={Platform.OS === 'web' ? submitOnEnter : undefined}
           maxFontSizeMultiplier={typeScale.stat.maxScale}
           value={text}
           onChangeText={(typed) => onChange(typed.replace(/\s*\n\s*/g, ' '))}

@@ -36,7 +36,8 @@ export function HistoryScreen({ section, recordId }: { section: ManifestSection;
     setChosen(null);
     useHandover.setState({ passed: { recordId, values: restorable(fieldsOf(section), !!section.content, values) } });
     router.dismissTo(recordHref(section, recordId));
-    toast(`Version ${version} is back in the form. Nothing changes until you save it`);
+    const until = section.content ? 'Your website has not changed yet' : 'Nothing changes until you save it';
+    toast(`Version ${version} is back in the form. ${until}`);
   }
 
   return (

@@ -1,5 +1,5 @@
 import type { LinkTarget } from '@cms/contract/html';
-import { useLayoutEffect, useRef, useState } from 'react';
+import { useImperativeHandle, useLayoutEffect, useRef, useState, type Ref } from 'react';
 import { View } from 'react-native';
 import { LinkSheet } from '@/components/editor/LinkSheet';
 import { PhotoSheet } from '@/components/editor/PhotoSheet';
@@ -18,7 +18,12 @@ import { makeStyles } from '@/theme/usePalette';
 import { pickFiles, type PickedFile } from '@/uploads/pickFiles';
 import { useRecoveredPick } from '@/uploads/recoveredPicks';
 
+export interface RichTextHandle {
+  focus(): void;
+}
+
 interface RichTextEditorProps extends FieldFrameProps {
+  ref?: Ref<RichTextHandle>;
   /** Any value other than what the editor last reported replaces its text. */
   value: string;
   /** Called only for a real edit, with the text in its stored form. */
@@ -35,6 +40,7 @@ type OpenSheet = { kind: 'link' | 'photoWords'; selection: SelectionState };
 
 /** Belongs in a ScrollScreen whose footer holds a RichTextToolbar. */
 export function RichTextEditor({
+  ref,
   value,
   onChange,
   sectionId,
@@ -51,6 +57,7 @@ export function RichTextEditor({
   // A layout effect ends while the form still listens, so the last keys before a swipe back reach it.
   useLayoutEffect(() => openEditor(session), [session]);
   useCaretInView(session, page);
+  useImperativeHandle(ref, () => ({ focus: () => session.run({ name: 'focus' }) }), [session]);
 
   const openSheet = (kind: OpenSheet['kind']) => {
     session.send({ type: 'blur' });

@@ -1,34 +1,63 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { FieldFrame, type FieldFrameProps } from '@/components/FieldFrame';
 import { FileRow } from '@/components/files/FileRow';
+import { ProgressBar } from '@/components/ProgressBar';
 import { space } from '@/theme/tokens';
+import { replaceFile } from '@/uploads/fileActions';
 import { pickFiles } from '@/uploads/pickFiles';
 import { useRecoveredPick } from '@/uploads/recoveredPicks';
+import { askReplaceScope } from '@/uploads/replaceScope';
+import { useFile } from '@/uploads/useFile';
 
 interface AttachmentFieldProps extends FieldFrameProps {
   photo: boolean;
   sectionId: string;
+  recordId?: string;
   /** Names this field of this record, so that a pick still finds it if Android restarts the app meanwhile. */
   purpose?: string;
   value: string | null;
   onChange: (fileId: string | null) => void;
 }
 
-export function AttachmentField({ photo, sectionId, purpose, value, onChange, ...frame }: AttachmentFieldProps) {
+export function AttachmentField({
+  photo,
+  sectionId,
+  recordId,
+  purpose,
+  value,
+  onChange,
+  ...frame
+}: AttachmentFieldProps) {
+  const { data: current } = useFile(value);
+  const [progress, setProgress] = useState<number>();
   const take = ([file]: { id: string }[]) => file && onChange(file.id);
   useRecoveredPick(purpose, take);
-  const pick = () => pickFiles({ kind: photo ? 'photos' : 'any', title: frame.label, sectionId, purpose }).then(take);
+
+  async function pick() {
+    const scope = current ? await askReplaceScope(current, recordId) : 'here';
+    if (scope === 'here') {
+      take(
+        await pickFiles({ kind: photo ? 'photos' : 'any', likeliest: 'pdf', title: frame.label, sectionId, purpose }),
+      );
+    } else if (scope && current) {
+      await replaceFile(current, setProgress).finally(() => setProgress(undefined));
+    }
+  }
+
   const action = value ? 'Replace' : photo ? 'Add a photo' : 'Add a file';
   return (
     <FieldFrame {...frame}>
       <View style={styles.stack}>
         {value ? <FileRow fileId={value} onRemove={() => onChange(null)} /> : null}
+        {progress !== undefined && <ProgressBar label="Replacing" value={progress} />}
         <Button
           variant={value ? 'text' : 'secondary'}
           icon={value ? 'swap-horizontal' : photo ? 'image-outline' : 'document-attach-outline'}
           label={action}
           accessibilityLabel={`${frame.label}: ${action}`}
+          busy={progress !== undefined}
           onPress={pick}
           style={!!value && styles.replace}
         />

@@ -88,7 +88,7 @@ export function FieldInput({
     case 'image':
     case 'file': {
       const purpose = recordId && `${field.key}:${recordId}`;
-      return <AttachmentField {...choice} photo={field.type === 'image'} {...{ sectionId, purpose }} />;
+      return <AttachmentField {...choice} photo={field.type === 'image'} {...{ sectionId, recordId, purpose }} />;
     }
     case 'bool':
       // A switch cannot tell "no" from "not answered", which a required field must.

@@ -1,6 +1,6 @@
+import { optionLabel } from '@cms/contract/fields';
 import { useState } from 'react';
 import type { FieldFrameProps } from '@/components/FieldFrame';
-import { optionLabel } from '@/components/fields/valueText';
 import { PickerField } from '@/components/PickerField';
 import { Sheet } from '@/components/Sheet';
 import { SheetItem, SheetItems } from '@/components/SheetItem';

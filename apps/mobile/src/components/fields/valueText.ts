@@ -1,14 +1,9 @@
-import type { Field } from '@cms/contract/fields';
+import { optionLabel, type Field } from '@cms/contract/fields';
 import { readNumber } from '@cms/contract/numbers';
 import { formatDate, formatNumber } from '@/lib/format';
 
 /** Says nothing about a target that is deleted or that the user may not read. */
 export const HIDDEN_RELATION = 'Not available';
-
-/** Options are often stored in lower case. */
-export function optionLabel(option: string): string {
-  return option === option.toLowerCase() ? option.charAt(0).toUpperCase() + option.slice(1) : option;
-}
 
 /** A value in words, or null when there is none. One that a retyped field left behind is shown as it is. */
 export function valueText(field: Field, value: unknown, relatedName?: string): string | null {

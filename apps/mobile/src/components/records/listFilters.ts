@@ -1,9 +1,9 @@
-import type { Field } from '@cms/contract/fields';
+import { optionLabel, type Field } from '@cms/contract/fields';
 import { valueSchema } from '@cms/contract/values';
 import { addDays } from 'date-fns/addDays';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { optionLabel, valueText } from '@/components/fields/valueText';
+import { valueText } from '@/components/fields/valueText';
 import { formatIsoDay, formatShortDate } from '@/lib/format';
 
 export interface FilterChoice {
