@@ -161,11 +161,14 @@ test('A draft outlives a forced sign-in, and a chosen sign-out asks first', asyn
   await signIn('editor');
   await button(page, 'Write news').click();
   await title(page).fill('Lemons');
+  // Save goes first, since any request in the background may find the session ended and take the button away.
+  const release = await holdRequests(page, 'POST', /\/records\//);
+  await button(page, 'Save').click();
   await cms.db.write(async (trx) => {
     await trx.deleteFrom('accessTokens').execute();
     await trx.deleteFrom('refreshTokens').execute();
   });
-  await button(page, 'Save').click();
+  release();
   await expect(button(page, 'Sign in')).toBeVisible();
   await signInWith(page, cms.users.editor);
   await expect(title(page).or(button(page, 'Continue writing Lemons'))).toBeVisible();

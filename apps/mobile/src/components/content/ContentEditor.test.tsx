@@ -93,7 +93,7 @@ test('A draft survives the app being killed in the background, and opens with no
 
   server.offline = true;
   renderInApp(<ContinueWriting />);
-  await press('Continue writing Winter menu');
+  await press(/^Continue writing Winter menu, /);
   expect(router.push).toHaveBeenCalledWith(`/content/${news.id}/item`);
   openEditor();
   expect(await screen.findByDisplayValue('Winter menu')).toBeTruthy();

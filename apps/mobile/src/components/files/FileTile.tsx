@@ -31,33 +31,35 @@ export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileP
   const selecting = selected !== undefined;
 
   return (
-    <Touchable
-      label={upload ? `${name}: ${caption}` : name}
-      accessibilityHint={upload ? undefined : [caption, file?.publicUrl && 'Live'].filter(Boolean).join(', ')}
-      role={selecting ? 'checkbox' : 'button'}
-      aria-checked={selected}
-      feedback="dim"
-      onPress={onPress}
-      onLongPress={onLongPress}
-    >
-      <View style={styles.square}>
-        <FilePicture id={id} file={file} upload={upload} width={TILE_WIDTH} style={styles.picture} />
-        <View style={[styles.edge, selected && styles.selectedEdge]} />
-        {selecting && (
-          <View style={[styles.tick, selected && styles.ticked]}>
-            {selected && <Icon name="checkmark" size={16} tone="onAccent" />}
-          </View>
-        )}
-      </View>
-      <Text weight="500" numberOfLines={1} ellipsizeMode="middle">
-        {name}
-      </Text>
-      <Text variant="mono" tone={refused ? 'danger' : 'faint'} numberOfLines={1} style={styles.caption}>
-        {caption}
-      </Text>
-      {/* Last, so that the visible text reads in the order of the accessible name. */}
+    <View>
+      <Touchable
+        label={upload ? `${name}: ${caption}` : name}
+        accessibilityHint={upload ? undefined : [caption, file?.publicUrl && 'Live'].filter(Boolean).join(', ')}
+        role={selecting ? 'checkbox' : 'button'}
+        aria-checked={selected}
+        feedback="dim"
+        onPress={onPress}
+        onLongPress={onLongPress}
+      >
+        <View style={styles.square}>
+          <FilePicture id={id} file={file} upload={upload} width={TILE_WIDTH} style={styles.picture} />
+          <View style={[styles.edge, selected && styles.selectedEdge]} />
+          {selecting && (
+            <View style={[styles.tick, selected && styles.ticked]}>
+              {selected && <Icon name="checkmark" size={16} tone="onAccent" />}
+            </View>
+          )}
+        </View>
+        <Text weight="500" numberOfLines={1} ellipsizeMode="middle">
+          {name}
+        </Text>
+        <Text variant="mono" tone={refused ? 'danger' : 'faint'} numberOfLines={1} style={styles.caption}>
+          {caption}
+        </Text>
+      </Touchable>
+      {/* Over the button, whose text has to read in the order of its name: the file's name comes first. */}
       {file?.publicUrl ? (
-        <View style={styles.overPicture}>
+        <View aria-hidden style={styles.overPicture}>
           <View style={styles.live}>
             <View style={styles.dot} />
             <Text variant="caption" weight="600" tone="text">
@@ -66,7 +68,7 @@ export function FileTile({ id, file, selected, onPress, onLongPress }: FileTileP
           </View>
         </View>
       ) : null}
-    </Touchable>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Thread, TicketStatus } from '@cms/contract/support';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
@@ -19,10 +19,16 @@ import { useProject, useUser } from '@/stores/manifest';
 import { draftKeys, isBlank } from '@/support/draft';
 import { useMessageDraft } from '@/support/drafts';
 import { useReading } from '@/support/useReading';
-import { space } from '@/theme/tokens';
+import { layout, space } from '@/theme/tokens';
 
-/** The bar cuts a longer subject off on a phone, so the thread repeats it whole. */
-const CHARACTERS_IN_BAR = 24;
+const BESIDE_TITLE = 120;
+const LETTER_WIDTH = 9.5;
+
+/** The thread repeats a subject that the bar may cut off. */
+function useFitsInBar(subject: string): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return subject.length * LETTER_WIDTH * fontScale <= Math.min(width, layout.formWidth) - BESIDE_TITLE;
+}
 
 /** Clients and staff share it. */
 export function ThreadScreen({ ticketId }: { ticketId: string }) {
@@ -40,6 +46,7 @@ export function ThreadScreen({ ticketId }: { ticketId: string }) {
 function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean; back: '/desk' | '/support' }) {
   const { id, subject, status, messages } = thread;
   const origin = originOf(thread, useUser());
+  const fitsInBar = useFitsInBar(subject);
   const writable = !useProject()?.licenceExpired;
   const draft = useMessageDraft(draftKeys.reply(id));
   const [choosing, setChoosing] = useState(false);
@@ -84,7 +91,7 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
         </View>
       }
     >
-      {subject.length > CHARACTERS_IN_BAR && (
+      {!fitsInBar && (
         <Text variant="heading" selectable>
           {subject}
         </Text>
@@ -92,7 +99,7 @@ function Conversation({ thread, staff, back }: { thread: Thread; staff: boolean;
       {/* A screen that is covered by another measures zero on the web. */}
       <View
         style={styles.messages}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+        onLayout={({ nativeEvent }) => nativeEvent.layout.height > 0 && setHeight(nativeEvent.layout.height)}
       >
         {messages.map((message) => (
           <MessageCard key={message.id} message={message} />
