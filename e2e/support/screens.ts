@@ -108,9 +108,15 @@ export async function demoScreens(cms: TestServer): Promise<Record<string, Scree
 
 /** Resolves once nothing loads and nothing moves: text that is fading in has too little contrast. */
 export async function atRest(page: Page) {
-  await expect(page.getByRole('heading').first()).toBeVisible();
-  await expect(page.getByRole('progressbar', { name: /^(Loading|Opening)/ })).toHaveCount(0);
-  await page.evaluate(async () => {
+  await expect(async () => {
+    await unchanged(page);
+    expect(await page.getByRole('heading').count()).toBeGreaterThan(0);
+    expect(await page.getByRole('progressbar', { name: /^(Loading|Opening)/ }).count()).toBe(0);
+  }).toPass({ intervals: [0], timeout: 30_000 });
+}
+
+function unchanged(page: Page) {
+  return page.evaluate(async () => {
     await document.fonts.ready;
     await new Promise<void>((resolve) => {
       const finish = () => (changes.disconnect(), resolve());
