@@ -7,6 +7,7 @@ export default defineConfig({
     // These use SQLite whatever else runs, or no database.
     exclude: ['**/crash.test.ts', '**/html/{clean,publish,read}.test.ts'],
     globalSetup: 'apps/server/test/services/setup.ts',
+    setupFiles: 'apps/server/test/services/signatureClock.ts',
     testTimeout: 120_000,
     hookTimeout: 600_000,
   },
