@@ -5,6 +5,7 @@ export const limits = {
   textCharacters: 2000,
   richTextBytes: MB,
   requestBytes: 4 * MB,
+  requestValues: 10_000,
   fileBytes: 25 * MB,
   photoLongEdge: 2560,
   fieldsPerSection: 100,

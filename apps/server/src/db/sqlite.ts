@@ -19,6 +19,8 @@ export function openSqlite(file: string): Db {
   const connection = connectSqlite(file);
   for (const pragma of ['journal_mode = wal', 'synchronous = full', 'foreign_keys = on', 'temp_store = memory'])
     connection.pragma(pragma);
+  // Saves touch the same index pages again and again. With a log of 32 MB, not 4, each is copied back less often.
+  connection.pragma('wal_autocheckpoint = 8000');
 
   const writer = over(connection);
   const openReader = () => (inMemory ? writer : over(connectSqlite(file, { readonly: true })));

@@ -9,7 +9,7 @@ import { prepareContent, type Received } from './formats/prepare.ts';
 import { searchTextOf, storedName } from './names.ts';
 import { fillStage, withStage, type Stage } from './staging.ts';
 import { insertFile } from './store.ts';
-import { lookUpFile, presentFile, requireVersion, type DescribedFile } from './stored.ts';
+import { lookUpFile, presentFile, requireVersion, type ShownFile } from './stored.ts';
 
 export interface NewFile extends Placement {
   id?: string;
@@ -19,7 +19,7 @@ export interface NewFile extends Placement {
   focalPoint?: FocalPoint;
 }
 
-type FindEarlier = (queries: Queries) => Promise<DescribedFile | undefined>;
+type FindEarlier = (queries: Queries) => Promise<ShownFile | undefined>;
 
 /** The id that a user's `Idempotency-Key` stands for. */
 export function idForKey(userId: string, key: string): string {
@@ -48,7 +48,7 @@ export async function addFile(
   wanted: NewFile & Received,
   findEarlier: FindEarlier = (queries) => earlierUpload(queries, member, wanted, wanted.digest),
 ): Promise<{ file: StoredFile; created: boolean }> {
-  const answer = (file: DescribedFile, created: boolean) => ({ file: presentFile(settings, member, file), created });
+  const answer = (file: ShownFile, created: boolean) => ({ file: presentFile(settings, member, file), created });
   const earlier = await findEarlier(db.read);
   if (earlier) return answer(earlier, false);
 

@@ -8,13 +8,13 @@ import { prepared } from '../db/prepared.ts';
 import { requireSectionOfType, type Member } from '../projects/member.ts';
 import type { Services } from '../services.ts';
 import { isVisible, requirePlacement, sightOf } from './access.ts';
-import { describedFiles, isInUse, presentFile } from './stored.ts';
+import { isInUse, presentFile, shownFiles } from './stored.ts';
 
 const MOST_WORDS = 10;
 
 const selectLastSeq = prepared((read) => read.selectFrom('files').select((eb) => eb.fn.max('seq').as('seq')));
 const selectFiles = prepared((read, { seqs, now }: { seqs: string; now: string }) =>
-  describedFiles(read, now).where('seq', 'in', jsonNumbers(read, seqs)),
+  shownFiles(read, now).select('seq').where('seq', 'in', jsonNumbers(read, seqs)),
 );
 
 // Worded as the two partial indexes are.

@@ -1,5 +1,5 @@
 import type { FileVersion, FocalPoint, StoredFile } from '@cms/contract/files';
-import { sql } from 'kysely';
+import { sql, type InferResult } from 'kysely';
 import { timestamp, type Queries } from '../db/db.ts';
 import { prepared } from '../db/prepared.ts';
 import type { Tables } from '../db/tables.ts';
@@ -13,6 +13,7 @@ export type VersionRow = Tables['fileVersions'];
 export type FileRow = Omit<Tables['files'], 'seq'> & VersionRow;
 /** Flags are numbers or booleans, by engine. */
 type Flag = number | boolean;
+type Use = { inUse: Flag; isLive: Flag };
 
 export const currentFiles = (queries: Queries) =>
   queries
@@ -29,15 +30,23 @@ export const isLiveAt = (now: string) =>
   sql<boolean>`(files."sectionId" is null
     and exists (select 1 from "fileReferences" r where r."fileId" = files.id and r."liveFrom" <= ${now}))`;
 
-/** Everything that `presentFile` needs. */
-export const describedFiles = (queries: Queries, now: string) =>
-  currentFiles(queries)
-    .selectAll(['files', 'fileVersions'])
-    .select([isInUse.as('inUse'), isLiveAt(now).as('isLive')]);
-export type DescribedFile = FileRow & { inUse: Flag; isLive: Flag };
+const withUse = (queries: Queries, now: string) =>
+  currentFiles(queries).select([isInUse.as('inUse'), isLiveAt(now).as('isLive')]);
+
+/** Only what `presentFile` needs, since a long page's time goes into its columns. */
+export const shownFiles = (queries: Queries, now: string) =>
+  withUse(queries, now)
+    .select(['id', 'sectionId', 'madeFor', 'origin', 'name', 'alt', 'focalPoint', 'files.version'])
+    .select(['uploadedBy', 'createdAt', 'updatedAt', 'deletedAt'])
+    .select(['storageKey', 'mime', 'sizeBytes', 'width', 'height', 'thumbhash', 'crop']);
+export type ShownFile = Omit<InferResult<ReturnType<typeof shownFiles>>[number], 'inUse' | 'isLive'> & Use;
+type DescribedFile = FileRow & Use;
 
 const selectFile = prepared((queries, args: Sight & { id: string; now: string }) =>
-  describedFiles(queries, args.now).select(isVisible(queries, args).as('visible')).where('files.id', '=', args.id),
+  withUse(queries, args.now)
+    .selectAll(['files', 'fileVersions'])
+    .select(isVisible(queries, args).as('visible'))
+    .where('files.id', '=', args.id),
 );
 
 /** The file with this id in any project, and whether the member's rights would show it. */
@@ -87,10 +96,10 @@ export function publicMediaUrl(publicUrl: string, projectKey: string, fileId: st
   return `${publicUrl}/public/${projectKey}/media/${fileId}`;
 }
 
-export function presentFile(settings: Settings, member: Member, file: DescribedFile): StoredFile {
+export function presentFile(settings: Settings, member: Member, file: ShownFile): StoredFile {
   return {
     id: file.id,
-    projectId: file.projectId,
+    projectId: member.project.id,
     sectionId: file.sectionId,
     name: file.name,
     version: file.version,

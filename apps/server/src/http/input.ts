@@ -1,6 +1,7 @@
+import { limits } from '@cms/contract/limits';
 import type * as z from 'zod';
 import type { App } from './app.ts';
-import { invalidFrom } from './refusal.ts';
+import { invalidFrom, Refusal } from './refusal.ts';
 
 const KINDS: Record<string, string> = {
   array: 'a list',
@@ -39,6 +40,19 @@ function withoutBlanks(query: unknown): unknown {
   return Object.fromEntries(given);
 }
 
+/** Checking a value costs far more than counting it, so a flood of them is refused before any rule runs. */
+function refusalOfFlood(body: unknown): Refusal | null {
+  const found = [body];
+  for (const value of found) {
+    if (typeof value !== 'object' || value === null) continue;
+    const { length } = Array.isArray(value) ? value : Object.keys(value);
+    if (found.length + length > limits.requestValues)
+      return new Refusal(413, 'too_large', `This request holds more than ${limits.requestValues} values`);
+    found.push(...Object.values(value));
+  }
+  return null;
+}
+
 /** How every route reads and checks what it is sent. */
 export function readInput(app: App): void {
   app.setValidatorCompiler<z.ZodType>(({ schema, httpPart, method }) => {
@@ -53,6 +67,8 @@ export function readInput(app: App): void {
   // Many HTTP clients name this type on every call, also on a DELETE that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
+    body === ''
+      ? done(null, undefined)
+      : parseJson(request, body, (error, json) => done(error ?? refusalOfFlood(json), json)),
   );
 }

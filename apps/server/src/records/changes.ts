@@ -1,4 +1,3 @@
-import { limits } from '@cms/contract/limits';
 import { fieldsOf } from '@cms/contract/sections';
 import { changesSchema, sameValue, valueAt, valueSchema, type Values } from '@cms/contract/values';
 import type { Queries } from '../db/db.ts';
@@ -42,8 +41,6 @@ export async function acceptChanges(
   stored: Values,
   entered: Values,
 ): Promise<Values> {
-  if (Object.keys(entered).length > 10 * limits.fieldsPerSection)
-    throw invalid({ values: 'There are more values than a section can have fields' });
   const withdraws = onlyWithdraws(section, stored, entered);
   const fields = fieldsOf(section).filter(({ key }) => !withdraws || key === 'state');
   const checked = parseOrRefuse(changesSchema(fields, stored), entered);

@@ -5,7 +5,7 @@ import { listOf, timestamp, type Queries } from '../db/db.ts';
 import { placementIn } from '../files/access.ts';
 import { addFile } from '../files/add.ts';
 import { fillStage, withStage } from '../files/staging.ts';
-import { currentFiles, describedFiles, presentFile, type FileRow } from '../files/stored.ts';
+import { currentFiles, presentFile, shownFiles, type FileRow } from '../files/stored.ts';
 import { variantBytes, variantOf } from '../files/variants.ts';
 import { assetPath } from '../http/assets.ts';
 import type { Member } from '../projects/member.ts';
@@ -62,7 +62,7 @@ export async function makeSheet(services: Services, member: Member, recordId: st
     .update(JSON.stringify([LAYOUT, record.id, outline, photoKeys]))
     .digest('base64url');
   const findEarlier = (queries: Queries) =>
-    describedFiles(queries, timestamp())
+    shownFiles(queries, timestamp())
       .where('digest', '=', digest)
       .where('madeFor', '=', section.id)
       .where('origin', '=', 'generated')
