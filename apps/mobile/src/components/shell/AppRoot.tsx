@@ -8,7 +8,6 @@ import { Providers } from '@/components/shell/Providers';
 import { SignedInParts } from '@/components/shell/SignedInParts';
 import { useAfterSignIn } from '@/components/shell/useAfterSignIn';
 import { prefetchScreens } from '@/lib/screenCode';
-import { resumeAtLaunch } from '@/session/signIn';
 import { watchDevice } from '@/session/watchDevice';
 import { useUser } from '@/stores/manifest';
 import { useSession } from '@/stores/session';
@@ -44,10 +43,7 @@ export function AppRoot() {
   const { page } = usePalette();
   const theme = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
 
-  useEffect(() => {
-    void resumeAtLaunch();
-    return watchDevice();
-  }, []);
+  useEffect(() => watchDevice(), []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
