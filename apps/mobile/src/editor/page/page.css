@@ -45,6 +45,14 @@ body {
   position: relative;
 }
 
+/* Blocks out of sight are then not painted at all. The margin keeps accents, markers and outlines whole. */
+@supports (overflow-clip-margin: 16px) {
+  .text > * {
+    contain: paint;
+    overflow-clip-margin: 16px;
+  }
+}
+
 /* Laying out a whole book takes seconds, so its blocks wait until they are scrolled to. */
 .huge .text > :not(.photo, .ProseMirror-gapcursor) {
   content-visibility: auto;
