@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
 import { photo } from '../apps/server/test/fileFixtures.ts';
-import { violations } from './support/axe.ts';
+import { violations, violationsInTexts } from './support/axe.ts';
 import { dialog, onSite, shown, title } from './support/content.ts';
 import { expect, signInWith, test } from './support/demo.ts';
 import { given, openFiles, tray, upload } from './support/files.ts';
@@ -23,6 +23,7 @@ async function inspect(page: Page, name: string) {
   await atRest(page);
   expect.soft(await cutOff(page), `${name}: cut off`).toEqual([]);
   expect.soft(await violations(page), name).toEqual([]);
+  expect.soft(await violationsInTexts(page), `${name}, its rich text`).toEqual([]);
   const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
   await page.emulateMedia({ colorScheme: dark ? 'light' : 'dark' });
   await atRest(page);

@@ -117,6 +117,8 @@ class Page {
   }
 }
 
+// The device's language is the best guess at the writer's, for a screen reader's voice.
+document.documentElement.lang = navigator.language;
 // A font that arrived after the text would have it laid out twice.
 document.fonts.load('1em Inter').catch(() => undefined);
 
