@@ -1,13 +1,13 @@
-import { QUEUED, releasedDrafts, releasedUploads } from '../packages/contract/test/releasedWork.ts';
+import { QUEUED, RELEASED_MESSAGES, releasedDrafts, releasedUploads } from '../packages/contract/test/releasedWork.ts';
 import { pdf, photo } from '../apps/server/test/fileFixtures.ts';
 import { keptOnDevice, openItem, storedValues, title } from './support/content.ts';
 import { storedFiles } from './support/files.ts';
-import { button } from './support/records.ts';
+import { button, textbox } from './support/records.ts';
 import { textBox } from './support/richText.ts';
 import { expect, test } from './support/test.ts';
 
 /** Runs in the browser, and writes its two databases as version 1 of each laid them out. */
-async function install({ userId, drafts, uploads, bytes }) {
+async function install({ userId, drafts, uploads, messages, bytes }) {
   async function fill(name: string, stores: Record<string, [IDBValidKey, unknown][]>) {
     const opening = indexedDB.open(name, 1);
     opening.onupgradeneeded = () => {
@@ -22,7 +22,7 @@ async function install({ userId, drafts, uploads, bytes }) {
   await fill('cms-work', {
     drafts: drafts.map((draft) => [[userId, draft.key], draft]),
     uploads: uploads.map((upload) => [[userId, upload.id], upload]),
-    preferences: [],
+    preferences: Object.entries(messages).map(([key, row]) => [[userId, key], row]),
   });
   await fill('cms-files', {
     files: uploads.map(({ copy, kind, addedAt }) => [
@@ -32,7 +32,7 @@ async function install({ userId, drafts, uploads, bytes }) {
   });
 }
 
-test('The drafts and the upload queue that release 0.1.0 left in a browser are carried on', async ({
+test('The drafts and the upload queue that earlier releases left in a browser are carried on', async ({
   page,
   cms,
   signIn,
@@ -44,6 +44,7 @@ test('The drafts and the upload queue that release 0.1.0 left in a browser are c
     userId: cms.users.editor.id,
     drafts,
     uploads: releasedUploads(item.sectionId),
+    messages: RELEASED_MESSAGES,
     bytes: { photo: [...(await photo())], pdf: [...(await pdf())] },
   });
   await signIn('editor');
@@ -60,4 +61,8 @@ test('The drafts and the upload queue that release 0.1.0 left in a browser are c
   await button(page, 'Update').click();
   await expect.poll(() => storedValues(cms, item.id)).toMatchObject(drafts[0].state.edits);
   await keptOnDevice(page, 'Summer menu');
+
+  await page.goto(`${cms.url}/app/tickets/new`);
+  await expect(textbox(page, 'Subject')).toHaveValue('The map');
+  await expect(textbox(page, 'Message')).toHaveValue('Già sparita');
 });

@@ -65,3 +65,15 @@ export function releasedUploads(sectionId: string) {
     },
   ];
 }
+
+/** Since 0.2.0, the `preferences` table holds unsent tickets and replies, by key. */
+export const RELEASED_MESSAGES = {
+  'support:ticket': {
+    messageDraft: {
+      id: '0a000000-0000-4000-8000-000000000004',
+      subject: 'The map',
+      text: 'Già sparita',
+      attachmentIds: [],
+    },
+  },
+};
