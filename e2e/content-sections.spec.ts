@@ -206,3 +206,14 @@ test('A finger held at the foot of a long gallery scrolls it, past its first pag
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   await expect(shown(page, 'Photo 1 is now 33 of 33')).toBeVisible();
 });
+
+test('Two taps on a row before the screen has moved open the item once', async ({ page, cms, signIn }) => {
+  await cms.create('news', { title: 'Walks', body: '<p>Up the hill</p>' });
+  await signIn('editor');
+  await open(page, 'News');
+  await rows(page).evaluate((row: HTMLElement) => [row.click(), row.click()]);
+  await expect(textFrame(page).getByText('Up the hill')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(rows(page)).toBeVisible();
+  await expect(page.locator('iframe[title="Body"]')).toHaveCount(0);
+});

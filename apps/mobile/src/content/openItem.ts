@@ -17,5 +17,7 @@ export function openItem(section: ContentSection, id: string): void {
     // The screen says what went wrong.
     () => undefined,
   );
-  router.push(recordHref(section, id));
+  // Chromium holds a tap's request until the next frame, which drawing the screen first would put off.
+  // Unlike a push, navigating twice for a double tap opens it once.
+  requestAnimationFrame(() => setTimeout(() => router.navigate(recordHref(section, id))));
 }

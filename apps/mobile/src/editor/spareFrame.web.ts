@@ -9,14 +9,15 @@ import { layout } from '@/theme/tokens';
 
 /** Lets the list paint first. */
 const START_AFTER_MS = 150;
-/** No session gives a text this edition, so none heeds what the page says about it. */
-const NO_EDITION = 0;
 /** Showing some of everything has the page compile its code and load its font. */
 const REHEARSAL = `<h2>A</h2><p>a <strong>b</strong> <em>c</em> <a href="/">d</a></p><ul><li>e</li></ul>
 <table><tbody><tr><td>f</td></tr></tbody></table>`;
 const BODY_BORDERS = 2;
 
-let spare: { frame: Frame; holder: HTMLElement; text: string } | undefined;
+/** Its edition is below zero, so no session takes what the page says about it for its own. */
+type TextAhead = { html: string; edition: number; height?: number };
+
+let spare: { frame: Frame; holder: HTMLElement; text: TextAhead } | undefined;
 /** Starts the spare of the screen in front without waiting. */
 let startNow: (() => void) | undefined;
 
@@ -30,13 +31,14 @@ function startSpare(html: string, look: PageLook): void {
   // As wide as the body will be, so that a text that is sent ahead is laid out once.
   const width = `calc(min(100%, ${layout.formWidth}px) - ${2 * layout.gutter + BODY_BORDERS}px)`;
   Object.assign(holder.style, { position: 'fixed', top: '0', width, visibility: 'hidden' });
-  frame.listen(({ type }) => {
-    if (type !== 'ready') return;
+  frame.listen((message) => {
+    if (message.type === 'height' && message.edition === spare?.text.edition) spare.text.height = message.height;
+    if (message.type !== 'ready') return;
     frame.send({ type: 'settings', settings: { ...bodyPage, editable: true, look } });
-    sendTextAhead(spare?.text ?? REHEARSAL);
+    sendTextAhead(spare?.text.html ?? REHEARSAL);
   });
   document.body.appendChild(holder).append(frame.element);
-  spare = { frame, holder, text: REHEARSAL };
+  spare = { frame, holder, text: { html: REHEARSAL, edition: 0 } };
 }
 
 /** While its screen is in front, keeps an editor page started out of sight, for the next text that is opened. */
@@ -64,18 +66,19 @@ export function hurrySpareFrame(): void {
 /** Has the spare page lay out the text that it is about to be asked for. */
 export function sendTextAhead(html: string): void {
   if (!spare) return;
-  spare.text = html;
-  spare.frame.send({ type: 'load', html, edition: NO_EDITION });
+  spare.text = { html, edition: spare.text.edition - 1 };
+  spare.frame.send({ type: 'load', ...spare.text });
 }
 
-/** Puts a frame in `place`: the spare if there is one, or else a new one. */
-export function placeFrame(place: HTMLElement, html: string): Frame {
-  const frame = spare?.frame ?? createFrame(html);
+/** Puts a frame in `place`: the spare if there is one, with the text that it was sent, or else a new one. */
+export function placeFrame(place: HTMLElement, html: string): { frame: Frame; ahead?: TextAhead } {
+  const placed = { frame: spare?.frame ?? createFrame(html), ahead: spare?.text };
+  const { frame } = placed;
   if (spare) place.moveBefore(frame.element, null);
   else place.append(frame.element);
   spare?.holder.remove();
   spare = undefined;
-  return frame;
+  return placed;
 }
 
 registerSessionPart('spareFrame', {

@@ -12,9 +12,15 @@ export function PageFrame({ html, label, session }: PageFrameProps) {
   // Not a layout effect: the session must have its text before a page that is ready already asks for it.
   useEffect(() => {
     if (!place.current) return;
-    const frame = (placed.current = placeFrame(place.current, html));
+    const { frame, ahead } = placeFrame(place.current, html);
+    placed.current = frame;
     const detach = session.attach({ send: frame.send, focus: () => frame.element.focus({ preventScroll: true }) });
-    frame.listen((message) => session.receive(message));
+    frame.listen((message) => {
+      if (message.type === 'height' && message.edition === ahead?.edition)
+        session.laidOutAhead(ahead.html, message.height);
+      else session.receive(message);
+    });
+    if (ahead?.height) session.laidOutAhead(ahead.html, ahead.height);
     return () => {
       detach();
       frame.close();
