@@ -159,3 +159,17 @@ test('A reinstalled app ignores the tokens that the keychain kept', async () => 
   await app.restoreSession();
   expect(app.useSession.getState().status).toBe('signedOut');
 });
+
+test('Loading the root layout takes up the stored session, before anything is drawn', async () => {
+  await enterSession(aManifest());
+  let session;
+  jest.isolateModules(() => {
+    jest.doMock('@/components/shell/AppRoot', () => ({}));
+    require('@test/server').stubServer({ 'GET /manifest': () => aManifest() });
+    require('@/app/_layout');
+    session = require('@/stores/session').useSession;
+  });
+  await waitFor(() => expect(session.getState()).toMatchObject({ status: 'signedIn', userId: 'user-id' }), {
+    timeout: 20_000,
+  });
+});
